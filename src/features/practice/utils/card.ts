@@ -1,0 +1,32 @@
+import * as z from 'zod/mini'
+
+const count = z.int().check(z.nonnegative())
+
+/** What is known about the learner's memory of one unit. Times are epoch ms. */
+export const cardSchema = z.object({
+  /** FSRS: the days until recall falls to 90%. */
+  stability: z.number().check(z.gte(0.001)),
+  /** FSRS: from 1 to 10. */
+  difficulty: z.number().check(z.gte(1), z.lte(10)),
+  last: z.number(),
+  due: z.number(),
+  asked: count,
+  missed: count,
+  /** Right answers since the last miss. */
+  streak: count,
+  /** Which answer was the first wrong one, counting from 1; 0 for none. */
+  firstMiss: count,
+})
+export type Card = z.infer<typeof cardSchema>
+
+/** Cards by unit id. */
+export type Cards = Record<string, Card>
+
+export type Mastery = 'new' | 'learning' | 'learned' | 'shaky'
+
+export function masteryOf(card: Card | undefined): Mastery {
+  if (!card) return 'new'
+  const { asked, missed, streak, stability } = card
+  if (streak >= 3 || (streak >= 2 && stability >= 7)) return 'learned'
+  return missed >= 2 && missed / asked >= 0.25 ? 'shaky' : 'learning'
+}
