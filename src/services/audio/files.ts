@@ -1,0 +1,59 @@
+import {
+  CachesDirectoryPath,
+  MainBundlePath,
+  mkdir,
+  readFile,
+  readFileAssets,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs'
+import { Platform } from 'react-native'
+import type { Part } from './types'
+
+const FILE_SCHEME = 'file://'
+const folder = `${CachesDirectoryPath}/joined-voice`
+
+let emptied: Promise<void> | undefined
+let filesWritten = 0
+
+export function bundledUri(path: string): string {
+  return Platform.OS === 'android'
+    ? `asset:///${path}`
+    : fileUri(`${MainBundlePath}/${path}`)
+}
+
+/**
+ * Writes the parts as one file and returns its address. The name is new each
+ * time and is handed out only after the write, so no player sees half a file.
+ */
+export async function join(parts: Part[], name: string): Promise<string> {
+  const pieces = await Promise.all(parts.map(readPart))
+  await (emptied ??= removeEarlierFiles())
+  // The system may clear the cache folder while the app is running.
+  await mkdir(folder)
+  const path = `${folder}/${++filesWritten}-${name}.mp3`
+  await writeFile(path, pieces.join(''), 'base64')
+  return fileUri(path)
+}
+
+export async function discard(joinedUri: string): Promise<void> {
+  await unlink(decodeURI(joinedUri.slice(FILE_SCHEME.length)))
+}
+
+function fileUri(path: string): string {
+  return FILE_SCHEME + encodeURI(path)
+}
+
+/** A frame is 144 bytes, a multiple of 3, so base64 can be cut and joined as text. */
+async function readPart({ path, skip }: Part): Promise<string> {
+  const base64 = await (Platform.OS === 'android'
+    ? readFileAssets(path, 'base64')
+    : readFile(`${MainBundlePath}/${path}`, 'base64'))
+  return base64.slice((skip / 3) * 4)
+}
+
+/** Nothing from an earlier launch is reused: an update may have changed the clips. */
+async function removeEarlierFiles(): Promise<void> {
+  // Leftovers are overwritten or never read, so failing here costs only space.
+  await unlink(folder).catch(() => {})
+}

@@ -1,0 +1,84 @@
+import { preload, removePlayer, startPlayer } from './players'
+import { forgetSource, sourceOf } from './sources'
+import type { Outcome, Sound } from './types'
+
+/** Some bad sources raise no error, so silence for this long is a failure. */
+const VOICE_PATIENCE_MS = 5000
+/** Shorter, because the voice may be waiting behind the effect. */
+const EFFECT_PATIENCE_MS = 1000
+/** Players also report a pause just before they report the end. */
+const PAUSE_PATIENCE_MS = 500
+
+type SoundOptions = { rate: number; signal: AbortSignal; onStart: () => void }
+
+/** Plays one sound and settles exactly once, whatever the player does or omits. */
+export function playSound(
+  sound: Sound,
+  { rate, signal, onStart }: SoundOptions
+): Promise<Outcome> {
+  const isEffect = 'effect' in sound
+  const patience = isEffect ? EFFECT_PATIENCE_MS : VOICE_PATIENCE_MS
+
+  return new Promise((resolve) => {
+    let player: { key: number; uri: string } | undefined
+    let timer: ReturnType<typeof setTimeout> | undefined
+    let phase: 'loading' | 'playing' | 'paused' | 'over' = 'loading'
+    let position = 0
+
+    function finish(outcome: Outcome): void {
+      if (phase === 'over') return
+      phase = 'over'
+      clearTimeout(timer)
+      signal.removeEventListener('abort', cutOff)
+      if (player) removePlayer(player.key)
+      if (player && outcome === 'ended') preload(player.uri)
+      if (outcome === 'failed') forgetSource(sound)
+      resolve(outcome)
+    }
+
+    function cutOff(): void {
+      finish('stopped')
+    }
+
+    function finishAfter(delay: number, outcome: Outcome): void {
+      clearTimeout(timer)
+      timer = setTimeout(() => finish(outcome), delay)
+    }
+
+    function onPlaying(isPlaying: boolean): void {
+      if (isPlaying) {
+        const isStart = phase === 'loading'
+        phase = 'playing'
+        finishAfter(patience, 'failed')
+        if (isStart) onStart()
+      } else if (phase === 'playing') {
+        // Paused from outside: a call, or a headset's button.
+        phase = 'paused'
+        finishAfter(PAUSE_PATIENCE_MS, 'stopped')
+      }
+    }
+
+    function onPosition(seconds: number): void {
+      if (seconds <= position || phase === 'paused') return
+      position = seconds
+      onPlaying(true)
+    }
+
+    function start(uri: string): void {
+      if (phase === 'over') return
+      const key = startPlayer(uri, {
+        rate: isEffect ? 1 : rate,
+        onPlaying,
+        onPosition,
+        onOver: finish,
+      })
+      player = { key, uri }
+    }
+
+    signal.addEventListener('abort', cutOff)
+    finishAfter(patience, 'failed')
+    const source = sourceOf(sound)
+    if (typeof source === 'string') start(source)
+    else source.then(start, () => finish('failed'))
+  })
+}

@@ -1,0 +1,63 @@
+import { AppState } from 'react-native'
+import { preload } from './players'
+import { playSound } from './playSound'
+import { sourceOf } from './sources'
+import type { Outcome, PlayOptions, Sound } from './types'
+
+/** With each clip's own lead-in, about the pause between two sentences. */
+const GAP_MS = 200
+
+let speaking: AbortController | undefined
+
+/** Plays the sounds one after another, cutting off whatever was speaking. */
+export function play(
+  sounds: readonly Sound[],
+  options?: PlayOptions
+): Promise<Outcome> {
+  return playUnder(new AbortController(), sounds, options)
+}
+
+export function stop(): void {
+  speaking?.abort()
+}
+
+/** Gets a sound ready, so that a later play of it starts at once. */
+export function prepare(sound: Sound): void {
+  // A failure here is met again, and reported, by the play itself.
+  Promise.resolve(sourceOf(sound)).then(preload, () => {})
+}
+
+/** As `play`, for a caller that must be able to stop its own sounds and no others. */
+export async function playUnder(
+  controller: AbortController,
+  sounds: readonly Sound[],
+  { rate = 1, onSound }: PlayOptions = {}
+): Promise<Outcome> {
+  stop()
+  if (AppState.currentState === 'background') return 'stopped'
+  speaking = controller
+  const { signal } = controller
+
+  for (const [index, sound] of sounds.entries()) {
+    if (index > 0) await gap(signal)
+    if (signal.aborted) return 'stopped'
+    const outcome = await playSound(sound, {
+      rate,
+      signal,
+      onStart: () => {
+        if (index + 1 < sounds.length) prepare(sounds[index + 1])
+        onSound?.(index)
+      },
+    })
+    if (outcome === 'stopped') return outcome
+    if (outcome === 'failed' && !('effect' in sound)) return outcome
+  }
+  return 'ended'
+}
+
+function gap(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    setTimeout(resolve, GAP_MS)
+    signal.addEventListener('abort', () => resolve())
+  })
+}

@@ -1,0 +1,18 @@
+import type { Clips } from '@/content/clipIds'
+
+export type Effect = 'right' | 'wrong' | 'revive' | 'finish'
+
+/** One utterance of the voice, or a sound effect. */
+export type Sound = Clips | { effect: Effect }
+
+export type Outcome = 'ended' | 'stopped' | 'failed'
+
+export type PlayOptions = {
+  /** Speed of the voice. Effects ignore it. */
+  rate?: number
+  /** Called as each sound becomes audible, with its place in the list. */
+  onSound?: (index: number) => void
+}
+
+/** A bundled file, and how many bytes to drop from its start when joining. */
+export type Part = { path: string; skip: number }

@@ -1,0 +1,92 @@
+import { NavigationContext } from '@react-navigation/native'
+import {
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react'
+import { playUnder } from './playback'
+import type { Outcome, PlayOptions, Sound } from './types'
+
+type PlaybackControls = {
+  play: (sounds: readonly Sound[], options?: PlayOptions) => Promise<Outcome>
+  /** Stops this caller's own sound, and no other. */
+  stop: () => void
+}
+
+type PlaybackStatus = 'idle' | 'playing' | 'failed'
+
+/**
+ * Plays without ever re-rendering the caller. The sound stops when the caller
+ * unmounts or its screen loses focus, and none starts after that.
+ */
+export function usePlaybackControls(): PlaybackControls {
+  // Undefined outside a screen, where `useNavigation` would throw.
+  const navigation = useContext(NavigationContext)
+  const screen = useRef(navigation)
+  const own = useRef<AbortController>(undefined)
+  const isGone = useRef(false)
+
+  const controls = useMemo(
+    (): PlaybackControls => ({
+      play: (sounds, options) => {
+        if (isGone.current || screen.current?.isFocused() === false) {
+          return Promise.resolve('stopped')
+        }
+        own.current = new AbortController()
+        return playUnder(own.current, sounds, options)
+      },
+      stop: () => own.current?.abort(),
+    }),
+    []
+  )
+
+  useLayoutEffect(() => {
+    screen.current = navigation
+    return navigation?.addListener('blur', controls.stop)
+  }, [navigation, controls])
+
+  useLayoutEffect(() => {
+    isGone.current = false
+    return () => {
+      isGone.current = true
+      controls.stop()
+    }
+  }, [controls])
+
+  return controls
+}
+
+/** As `usePlaybackControls`, with the status of this caller's last play. */
+export function usePlayback(): PlaybackControls & { status: PlaybackStatus } {
+  const controls = usePlaybackControls()
+  const [status, setStatus] = useState<PlaybackStatus>('idle')
+  const plays = useRef(0)
+  const hasFailed = useRef(false)
+
+  const play = useCallback<PlaybackControls['play']>(
+    async (sounds, options) => {
+      const thisPlay = ++plays.current
+      const playing = controls.play(sounds, {
+        ...options,
+        // Not sooner, or rendering the caller would hold up the sound.
+        onSound: (index) => {
+          setStatus('playing')
+          options?.onSound?.(index)
+        },
+      })
+      if (hasFailed.current) setStatus('playing')
+      const outcome = await playing
+      if (thisPlay === plays.current) {
+        hasFailed.current = outcome === 'failed'
+        setStatus(hasFailed.current ? 'failed' : 'idle')
+      }
+      return outcome
+    },
+    [controls]
+  )
+
+  return { play, stop: controls.stop, status }
+}
