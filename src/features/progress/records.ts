@@ -1,0 +1,81 @@
+import * as z from 'zod/mini'
+
+import type { Run } from '@/features/drills/types'
+import { cardSchema } from '@/features/practice/utils/card'
+import {
+  defineEntries,
+  defineFamily,
+  defineRecord,
+  defineTable,
+  type StoredRecord,
+} from '@/services/storage'
+
+import {
+  accuracySchema,
+  activitySchema,
+  type Attempt,
+  attemptSchema,
+  missSchema,
+  outcomeSchema,
+  runSchema,
+  type Session,
+  sessionCountsSchema,
+  sessionSchema,
+  shortlistSchema,
+} from './types'
+
+const attemptsPerPage = 50
+
+export const practiceSlot = 'practice'
+
+export const openRunRecord = defineFamily<Run | undefined>(
+  'run',
+  runSchema,
+  undefined
+)
+
+export const sessionRecord = defineFamily<Session | undefined>(
+  'session',
+  sessionSchema,
+  undefined
+)
+
+/** The page that holds a step's attempt, by the step's index. */
+export function attemptsRecord(
+  sessionId: string,
+  index: number
+): StoredRecord<Record<string, Attempt>> {
+  const page = Math.floor(index / attemptsPerPage)
+  return defineEntries(`attempts/${sessionId}/${page}`, attemptSchema)
+}
+
+export const cardTable = defineTable('cards', cardSchema, 32)
+
+export const missTable = defineTable('misses', missSchema, 128)
+
+/** It starts as partial, so that a lost list is rebuilt from the table. */
+export const shortlistRecord = defineRecord('shortlist', shortlistSchema, {
+  misses: [],
+  partial: true,
+  revision: 0,
+})
+
+export const activityRecord = defineRecord('activity', activitySchema, {
+  streak: { current: 0, longest: 0 },
+  days: [],
+})
+
+export const outcomesRecord = defineRecord(
+  'outcomes',
+  z.array(outcomeSchema),
+  []
+)
+
+/** By category. */
+export const accuracyRecord = defineEntries('accuracy', accuracySchema)
+
+export const sessionCountsRecord = defineRecord(
+  'session-counts',
+  sessionCountsSchema,
+  { total: 0, byDay: {} }
+)

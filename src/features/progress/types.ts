@@ -1,0 +1,136 @@
+import * as z from 'zod/mini'
+
+import {
+  categories,
+  type Category,
+  formats,
+  modeNames,
+  type Run,
+} from '@/features/drills/types'
+
+const count = z.int().check(z.gte(0))
+export const daySchema = z.iso.date()
+
+export const runSchema: z.ZodMiniType<Run> = z.object({
+  id: z.string(),
+  mode: z.enum(modeNames),
+  category: z.enum([...categories, 'mixed']),
+  tier: z.number(),
+  format: z.enum([...formats, 'mixed']),
+  speed: z.number(),
+  startedAt: z.number(),
+  steps: z.array(
+    z.object({
+      itemId: z.string(),
+      format: z.enum(formats),
+      seed: z.number(),
+      mixups: z.array(z.string()),
+      role: z.enum(['scored', 'teach', 'repeat']),
+    })
+  ),
+  answers: z.array(
+    z.object({
+      given: z.string(),
+      outcome: z.enum(['right', 'wrong', 'passed']),
+      namedId: z.optional(z.string()),
+      at: z.number(),
+    })
+  ),
+  slot: z.optional(z.string()),
+  date: z.optional(daySchema),
+  makeup: z.optional(z.boolean()),
+})
+
+export const sessionSchema = z.object({
+  id: z.string(),
+  mode: z.enum(modeNames),
+  category: z.enum([...categories, 'mixed']),
+  tier: z.number(),
+  format: z.enum([...formats, 'mixed']),
+  speed: z.number(),
+  startedAt: z.number(),
+  score: count,
+  total: count,
+  /** How many of the run's steps have been saved. */
+  savedSteps: count,
+  /** The misses that it cleared. */
+  clearedIds: z.array(z.string()),
+  ended: z.optional(
+    z.object({ at: z.number(), streakBefore: count, streakAfter: count })
+  ),
+})
+export type Session = z.infer<typeof sessionSchema>
+
+/** Its session and its place in the run are in the key that it is stored under. */
+export const attemptSchema = z.object({
+  itemId: z.string(),
+  given: z.string(),
+  correct: z.boolean(),
+  answeredAt: z.number(),
+})
+export type Attempt = z.infer<typeof attemptSchema>
+
+export const missSchema = z.object({
+  itemId: z.string(),
+  count,
+  lastMissed: z.number(),
+  /** The last wrong reply. */
+  reply: z.object({ format: z.enum(formats), given: z.string() }),
+  /** Items that this one was taken for, latest first. */
+  mixups: z.array(z.string()),
+  rightInARow: count,
+  cleared: z.boolean(),
+})
+export type Miss = z.infer<typeof missSchema>
+
+export const shortlistSchema = z.object({
+  misses: z.array(missSchema),
+  /** Whether there may be open misses besides these. */
+  partial: z.boolean(),
+  /** Rises with every change to any miss. */
+  revision: count,
+})
+export type Shortlist = z.infer<typeof shortlistSchema>
+
+const streakSchema = z.object({
+  current: count,
+  longest: count,
+  lastActiveDate: z.optional(daySchema),
+})
+export type Streak = z.infer<typeof streakSchema>
+
+export const activitySchema = z.object({
+  streak: streakSchema,
+  /** The last active days, in the order in which they were counted. */
+  days: z.array(daySchema),
+  lastPracticeDay: z.optional(daySchema),
+})
+export type Activity = z.infer<typeof activitySchema>
+
+export const outcomeSchema = z.object({
+  category: z.enum(categories),
+  correct: z.boolean(),
+})
+export type Outcome = z.infer<typeof outcomeSchema>
+
+export const accuracySchema = z.object({ right: count, total: count })
+export type Accuracy = z.infer<typeof accuracySchema>
+
+export const sessionCountsSchema = z.object({
+  total: count,
+  byDay: z.record(daySchema, count),
+})
+
+export interface RunReport {
+  /** The streak as it was shown before the run, and as it is shown now. */
+  streakBefore: number
+  streakAfter: number
+  clearedIds: string[]
+}
+
+export interface Stats {
+  /** The last 14 days, today last. */
+  days: { day: string; sessions: number }[]
+  accuracy: Record<Category, Accuracy>
+  totalSessions: number
+}

@@ -1,0 +1,32 @@
+import type { Answer, Run, Step } from '@/features/drills/types'
+
+import type { Session } from '../types'
+
+export function isScored(step: Step, answer: Answer): boolean {
+  return step.role === 'scored' && answer.outcome !== 'passed'
+}
+
+/** The Session of a run whose first `savedSteps` steps are answered. */
+export function sessionOf(
+  run: Run,
+  savedSteps: number,
+  clearedIds: string[]
+): Session {
+  const { id, mode, category, tier, format, speed, startedAt } = run
+  const scored = run.answers
+    .slice(0, savedSteps)
+    .filter((answer, index) => isScored(run.steps[index], answer))
+  return {
+    id,
+    mode,
+    category,
+    tier,
+    format,
+    speed,
+    startedAt,
+    score: scored.filter(({ outcome }) => outcome === 'right').length,
+    total: scored.length,
+    savedSteps,
+    clearedIds,
+  }
+}

@@ -1,0 +1,57 @@
+import uuid from 'react-native-uuid'
+import { create } from 'zustand'
+
+import { categories } from '@/features/drills/types'
+import { defineRecord, transact, watchRecords } from '@/services/storage'
+import { type Settings, settingsSchema } from '@/types/settings'
+
+type SettingsPatch = Partial<Omit<Settings, 'installId'>>
+
+export const settingsRecord = defineRecord<Settings>(
+  'settings',
+  settingsSchema,
+  {
+    uiLanguage: 'auto',
+    meaningLanguage: 'auto',
+    theme: 'system',
+    defaultSpeed: 1,
+    soundEffects: true,
+    showRomaji: true,
+    practiceLength: 10,
+    practiceCategories: [...categories],
+    startingPoint: 'new',
+    installId: '',
+  },
+  { survivesReset: true }
+)
+
+export const useSettings = create<Settings>(() => settingsRecord.initial)
+
+/** Changes on screen but not yet saved, which an earlier save must not undo. */
+const awaited = new Set<SettingsPatch>()
+
+function save(patch: SettingsPatch): Promise<void> {
+  return transact(async (tx) => {
+    const stored = await tx.get(settingsRecord)
+    tx.set(settingsRecord, {
+      ...stored,
+      ...patch,
+      installId: stored.installId || uuid.v4(),
+    })
+  })
+}
+
+export const openSettings = watchRecords([settingsRecord], ([stored]) => {
+  useSettings.setState(Object.assign({}, stored, ...awaited))
+  if (!stored.installId) save({})
+})
+
+/** Shows the change at once. One that is not allowed (no category) is ignored. */
+export async function changeSettings(patch: SettingsPatch): Promise<void> {
+  const changed = { ...useSettings.getState(), ...patch }
+  if (!settingsSchema.safeParse(changed).success) return
+  useSettings.setState(changed)
+  awaited.add(patch)
+  await save(patch)
+  awaited.delete(patch)
+}

@@ -1,0 +1,37 @@
+import * as z from 'zod/mini'
+
+const format = 1
+
+const newerSchema = z.object({ format: z.int().check(z.gt(format)) })
+
+const envelopeSchema = z.strictObject({
+  format: z.literal(format),
+  epoch: z.number(),
+  data: z.optional(z.unknown()),
+})
+
+type Contents =
+  { state: 'empty' | 'newer' | 'damaged' } | { state: 'present'; data: unknown }
+
+/** Without data it marks a removal, which can then share an atomic write. */
+export function wrap(data: unknown, epoch: number): string {
+  return JSON.stringify({ format, epoch, data })
+}
+
+/** A record from before `epoch` was reset, and counts as empty. */
+export function unwrap(text: string | null, epoch: number): Contents {
+  if (text === null) return { state: 'empty' }
+  let json: unknown
+  try {
+    json = JSON.parse(text)
+  } catch {
+    return { state: 'damaged' }
+  }
+  const envelope = envelopeSchema.safeParse(json).data
+  if (!envelope) {
+    return { state: newerSchema.safeParse(json).success ? 'newer' : 'damaged' }
+  }
+  return envelope.data === undefined || envelope.epoch < epoch
+    ? { state: 'empty' }
+    : { state: 'present', data: envelope.data }
+}
