@@ -1,10 +1,4 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
+const { getDefaultConfig } = require('@react-native/metro-config')
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  transformer: {
-    // A module is evaluated when first used, so start-up pays only for Home.
-    getTransformOptions: async () => ({
-      transform: { experimentalImportSupport: false, inlineRequires: true },
-    }),
-  },
-})
+// The defaults turn inline requires on: a module is evaluated when first used.
+module.exports = getDefaultConfig(__dirname)
