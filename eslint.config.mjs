@@ -1,0 +1,51 @@
+import js from '@eslint/js'
+import prettier from 'eslint-config-prettier'
+import reactHooks from 'eslint-plugin-react-hooks'
+import tseslint from 'typescript-eslint'
+
+const nativeIo = [
+  '@dr.pogodin/react-native-fs',
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/netinfo',
+  'react-native-haptic-feedback',
+  'react-native-share',
+  'react-native-video',
+].map((name) => ({ name, message: 'Only src/services touches native I/O.' }))
+
+const barrels = ['date-fns', 'date-fns/locale', 'lucide-react-native'].map(
+  (name) => ({
+    name,
+    allowTypeImports: true,
+    message: 'Import by subpath: Metro bundles the whole barrel.',
+  })
+)
+
+export default [
+  { ignores: ['android', 'ios', 'dist', '**/.venv'] },
+  js.configs.recommended,
+  ...tseslint.configs.recommended,
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      ...reactHooks.configs.recommended.rules,
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-imports': ['error', { paths: [...nativeIo, ...barrels] }],
+    },
+  },
+  {
+    files: ['src/services/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: barrels }] },
+  },
+  {
+    files: ['*.config.js', '.prettierrc.js'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly' },
+    },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  prettier,
+]
