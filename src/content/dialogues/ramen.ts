@@ -477,10 +477,10 @@ export const ramenDialogues: Dialogue[] = [
     scenario: 'ramen',
     pace: 'natural',
     title: {
-      en: 'At a shop with a ticket machine',
-      ja: '券売機のある店で',
-      ko: '식권 발매기가 있는 가게에서',
-      zh_Hant: '在有餐券機的店',
+      en: 'Just how you like it',
+      ja: '好みを伝える',
+      ko: '취향대로 주문하기',
+      zh_Hant: '說出自己的喜好',
     },
     lines: [
       {
