@@ -8,6 +8,10 @@ export const monthLengths = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31]
 
 export type Script = 'hiragana' | 'katakana'
 
+export function scriptOf(glyph: string): Script {
+  return /^[ァ-ヺ]/.test(glyph) ? 'katakana' : 'hiragana'
+}
+
 /** A number, time or date. */
 export type Value =
   | { kind: 'number'; value: number }
@@ -25,8 +29,7 @@ export type ItemKey =
 
 /** Ids are stored with the learner's history, so their form never changes. */
 export const itemIds = {
-  kana: (glyph: string): string =>
-    `${/^[ァ-ヺ]/.test(glyph) ? 'katakana' : 'hiragana'}:${glyph}`,
+  kana: (glyph: string): string => `${scriptOf(glyph)}:${glyph}`,
   example: (slug: string): string => `example:${slug}`,
   number: (value: number): string => `number:${value}`,
   clock: (hour: number, minute: number): string =>

@@ -1,0 +1,48 @@
+import { toHiragana, toKatakana } from 'wanakana'
+import type { Script } from './itemIds'
+
+/** Changes the script of kana, and leaves every other character as it is. */
+export function inScript(text: string, script: Script): string {
+  return script === 'katakana'
+    ? text.replace(/[ぁ-ゔ]+/g, (kana) => toKatakana(kana))
+    : text.replace(/[ァ-ヴ]+/g, (kana) => toHiragana(kana))
+}
+
+const kanaByVowel = {
+  あ: 'あかさたなはまやらわがざだばぱぁゃゎ',
+  い: 'いきしちにひみりぎじびぴぃ',
+  う: 'うくすつぬふむゆるぐずぶぷゔぅゅ',
+  え: 'えけせてねへめれげぜでべぺぇ',
+  お: 'おこそとのほもよろごぞどぼぽぉょ',
+}
+
+const vowels = new Map(
+  Object.entries(kanaByVowel).flatMap(([vowel, row]) =>
+    [...row].map((kana) => [kana, vowel])
+  )
+)
+
+const sameSounds: Record<string, string> = { ぢ: 'じ', づ: 'ず', を: 'お' }
+const lengtheners: Record<string, string> = { お: 'う', え: 'い' }
+
+/**
+ * One spelling for all the texts that sound the same: hiragana, with じ, ず and
+ * お for ぢ, づ and を, and each long vowel doubled (とう, とお and トー are
+ * とお). It has one character for each of the text's.
+ */
+export function soundOf(text: string): string {
+  let vowel: string | undefined
+  return inScript(text, 'hiragana').replace(/[^]/g, (character) => {
+    const sound =
+      vowel && (character === 'ー' || character === lengtheners[vowel])
+        ? vowel
+        : (sameSounds[character] ?? character)
+    vowel = vowels.get(sound)
+    return sound
+  })
+}
+
+/** Leaves out spaces, punctuation and the accent marks of `speech`. */
+export function withoutMarks(text: string): string {
+  return text.replace(/[\s'"、。，,.・･·！？!?…〜~「」『』()（）]/g, '')
+}
