@@ -1,0 +1,90 @@
+import { toHiragana } from 'wanakana'
+import { describe, expect, it } from 'vitest'
+
+import { vocabularySetSchema } from '@/content/schema'
+import { vocabularySets } from '@/content/vocabulary'
+
+const words = vocabularySets.flatMap((set) => set.words)
+const languages = ['en', 'ja', 'ko', 'zh_Hant'] as const
+const moraCount = (speech: string) =>
+  speech.replace(/[ゃゅょぁぃぅぇぉ'、。？！ ]/g, '').length
+const repeats = (values: string[]) =>
+  values.filter((value, index) => values.indexOf(value) !== index)
+
+describe('vocabulary', () => {
+  it('has the nine sets and at least 160 words', () => {
+    expect(vocabularySets.map((set) => set.slug)).toEqual([
+      'colors',
+      'seasons',
+      'directions',
+      'ramen',
+      'izakaya',
+      'sushi',
+      'set-meals',
+      'convenience-store',
+      'taxi',
+    ])
+    expect(words.length).toBeGreaterThanOrEqual(160)
+  })
+
+  it('gives no two words the same slug, spelling or sound', () => {
+    expect(repeats(words.map((word) => word.slug))).toEqual([])
+    expect(
+      repeats(words.flatMap((word) => [word.written, ...(word.also ?? [])]))
+    ).toEqual([])
+    expect(repeats(words.map((word) => toHiragana(word.reading)))).toEqual([])
+    expect(
+      repeats(words.map((word) => word.speech.replace(/['？ ]/g, '')))
+    ).toEqual([])
+  })
+})
+
+describe.each(vocabularySets)('the $slug set', (set) => {
+  const phrases = set.words.flatMap((word) => [word, word.reply])
+
+  it('fits the schema', () => {
+    expect(vocabularySetSchema.parse(set)).toEqual(set)
+  })
+
+  it.each(languages)('tells words and replies apart in %s', (language) => {
+    expect(repeats(phrases.map((phrase) => phrase.meanings[language]))).toEqual(
+      []
+    )
+  })
+
+  it('glosses Japanese in other words', () => {
+    for (const { written, reading, meanings } of phrases) {
+      expect([written, reading]).not.toContain(meanings.ja)
+    }
+  })
+
+  it('speaks as many morae as the reading has', () => {
+    for (const { written, reading, speech } of phrases) {
+      const spelled = toHiragana(reading, { convertLongVowelMark: false })
+      expect(moraCount(speech), written).toBe(moraCount(spelled))
+    }
+  })
+
+  it('replies without repeating the word', () => {
+    for (const { written, reply } of set.words) {
+      expect(reply.written).not.toContain(written)
+    }
+  })
+
+  it('offers three other replies of about the same length', () => {
+    for (const word of set.words) {
+      const others = set.words.filter(
+        (other) => other !== word && word.unfit.includes(other.slug)
+      )
+      expect(word.unfit, word.slug).toHaveLength(3)
+      expect(others, word.slug).toHaveLength(3)
+      expect(
+        repeats([word, ...others].map(({ reply }) => reply.written))
+      ).toEqual([])
+      for (const other of others) {
+        const gap = moraCount(other.reply.speech) - moraCount(word.reply.speech)
+        expect(Math.abs(gap), `${word.slug}, ${other.slug}`).toBeLessThan(4)
+      }
+    }
+  })
+})
