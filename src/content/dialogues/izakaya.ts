@@ -64,7 +64,7 @@ export const izakayaDialogues: Dialogue[] = [
         speaker: 'staff',
         written: '焼き鳥です。たれと塩があります。',
         reading: 'やきとりです。たれとしおがあります。',
-        speech: "やきとりで'す。た'れと しお'が ありま'す。",
+        speech: "やきとりで'す。たれ'と しお'が ありま'す。",
         meanings: {
           en: 'The yakitori. It comes with sauce or salt.',
           ja: '焼き鳥がよく、味は2種類ある',
@@ -76,7 +76,7 @@ export const izakayaDialogues: Dialogue[] = [
         speaker: 'customer',
         written: 'じゃあ、たれで5本お願いします。',
         reading: 'じゃあ、たれでごほんおねがいします。',
-        speech: "じゃ'ー、た'れで ごほん おねがいしま'す。",
+        speech: "じゃ'ー、たれ'で ごほん おねがいしま'す。",
         meanings: {
           en: 'Five skewers with sauce, then, please.',
           ja: 'たれ味を5本頼んでいる',
@@ -219,7 +219,7 @@ export const izakayaDialogues: Dialogue[] = [
           {
             written: 'たれを3本',
             reading: 'たれをさんぼん',
-            speech: "た'れお さ'んぼん",
+            speech: "たれ'お さ'んぼん",
             meanings: {
               en: 'Three with sauce',
               ja: 'たれ味の串が3つ',
@@ -241,7 +241,7 @@ export const izakayaDialogues: Dialogue[] = [
           {
             written: 'たれを5本',
             reading: 'たれをごほん',
-            speech: "た'れお ごほん",
+            speech: "たれ'お ごほん",
             meanings: {
               en: 'Five with sauce',
               ja: 'たれ味の串が5つ',
@@ -373,14 +373,14 @@ export const izakayaDialogues: Dialogue[] = [
             },
           },
           {
-            written: '電車で来ました。',
-            reading: 'でんしゃできました。',
-            speech: "でんしゃで きま'した。",
+            written: '駅から歩いて来ましたよ。',
+            reading: 'えきからあるいてきましたよ。',
+            speech: "え'きから ある'いて きま'したよ。",
             meanings: {
-              en: 'I came by train.',
-              ja: '乗り物を答えている',
-              ko: '전철로 왔어요.',
-              zh_Hant: '我搭電車來的。',
+              en: 'I walked from the station.',
+              ja: 'どうやって来たかを答えている',
+              ko: '역에서 걸어왔어요.',
+              zh_Hant: '我從車站走過來的。',
             },
           },
           {
@@ -669,7 +669,7 @@ export const izakayaDialogues: Dialogue[] = [
           {
             written: '卵焼き',
             reading: 'たまごやき',
-            speech: "たまご'やき",
+            speech: 'たまごやき',
             meanings: {
               en: 'Rolled omelette',
               ja: '卵を巻いて焼いた料理',

@@ -133,14 +133,14 @@ export const ramenDialogues: Dialogue[] = [
             },
           },
           {
-            written: '奥の座敷',
-            reading: 'おくのざしき',
-            speech: "お'くの ざしき'",
+            written: '座敷',
+            reading: 'ざしき',
+            speech: "ざしき'",
             meanings: {
-              en: 'The tatami room at the back',
-              ja: '店の奥の畳の席',
-              ko: '안쪽 다다미방',
-              zh_Hant: '裡面的榻榻米座位',
+              en: 'A tatami room',
+              ja: '畳の席',
+              ko: '다다미방',
+              zh_Hant: '榻榻米座位',
             },
           },
           {
@@ -260,14 +260,14 @@ export const ramenDialogues: Dialogue[] = [
             },
           },
           {
-            written: 'ライス',
-            reading: 'ライス',
-            speech: "ら'いす",
+            written: '煮卵',
+            reading: 'にたまご',
+            speech: "にた'まご",
             meanings: {
-              en: 'Rice',
-              ja: '白いご飯',
-              ko: '공깃밥',
-              zh_Hant: '白飯',
+              en: 'A seasoned egg',
+              ja: '味を付けたゆで卵',
+              ko: '맛달걀',
+              zh_Hant: '滷蛋',
             },
           },
           {
@@ -703,7 +703,7 @@ export const ramenDialogues: Dialogue[] = [
           {
             written: 'チャーシュー',
             reading: 'チャーシュー',
-            speech: 'ちゃーしゅー',
+            speech: "ちゃーしゅ'ー",
             meanings: {
               en: 'Sliced pork',
               ja: '味を付けた豚肉',

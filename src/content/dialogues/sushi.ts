@@ -64,7 +64,7 @@ export const sushiDialogues: Dialogue[] = [
         speaker: 'staff',
         written: 'わかりました。今日は、ほたてがおすすめですよ。',
         reading: 'わかりました。きょうは、ほたてがおすすめですよ。',
-        speech: "わかりま'した。きょ'ーわ、ほ'たてが おすすめで'すよ。",
+        speech: "わかりま'した。きょ'ーわ、ほたてが おすすめで'すよ。",
         meanings: {
           en: 'Got it. I recommend the scallop today.',
           ja: '今日はほたてを食べてほしい',
@@ -124,7 +124,7 @@ export const sushiDialogues: Dialogue[] = [
           {
             written: 'まぐろとほたて',
             reading: 'まぐろとほたて',
-            speech: "まぐろと ほ'たて",
+            speech: 'まぐろと ほたて',
             meanings: {
               en: 'Tuna and scallop',
               ja: '赤い魚と白い貝',
@@ -157,7 +157,7 @@ export const sushiDialogues: Dialogue[] = [
           {
             written: 'いくらとほたて',
             reading: 'いくらとほたて',
-            speech: "いくらと ほ'たて",
+            speech: 'いくらと ほたて',
             meanings: {
               en: 'Salmon roe and scallop',
               ja: 'さけの卵と白い貝',
@@ -193,7 +193,7 @@ export const sushiDialogues: Dialogue[] = [
           {
             written: 'ほたて',
             reading: 'ほたて',
-            speech: "ほ'たて",
+            speech: 'ほたて',
             meanings: {
               en: 'Scallop',
               ja: '白くて甘い貝',
@@ -343,9 +343,9 @@ export const sushiDialogues: Dialogue[] = [
             },
           },
           {
-            written: 'お茶も水もほしいです。',
-            reading: 'おちゃもみずもほしいです。',
-            speech: "おちゃも みずも ほし'ーです。",
+            written: 'お茶も水も両方ほしいです。',
+            reading: 'おちゃもみずもりょうほうほしいです。',
+            speech: "おちゃも みずも りょーほー ほし'ーです。",
             meanings: {
               en: 'I’d like both tea and water.',
               ja: '両方飲みたい',
@@ -447,14 +447,14 @@ export const sushiDialogues: Dialogue[] = [
             },
           },
           {
-            written: '時間はまだあります。',
-            reading: 'じかんはまだあります。',
-            speech: "じかんわ ま'だ ありま'す。",
+            written: '時間はまだたくさんあります。',
+            reading: 'じかんはまだたくさんあります。',
+            speech: "じかんわ ま'だ たくさん ありま'す。",
             meanings: {
-              en: 'I still have time.',
+              en: 'I still have plenty of time.',
               ja: '急いでいない',
-              ko: '시간은 아직 있어요.',
-              zh_Hant: '還有時間。',
+              ko: '시간은 아직 많아요.',
+              zh_Hant: '時間還很多。',
             },
           },
         ],

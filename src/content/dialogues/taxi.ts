@@ -294,9 +294,9 @@ export const taxiDialogues: Dialogue[] = [
         line: 3,
         options: [
           {
-            written: 'もう到着しました。',
-            reading: 'もうとうちゃくしました。',
-            speech: "も'ー とーちゃくしま'した。",
+            written: 'もう目的地に着きました。',
+            reading: 'もうもくてきちにつきました。',
+            speech: "も'ー もくてき'ちに つきま'した。",
             meanings: {
               en: 'We have already arrived.',
               ja: '今、目的地にいる',
@@ -327,9 +327,9 @@ export const taxiDialogues: Dialogue[] = [
             },
           },
           {
-            written: 'これから出発します。',
-            reading: 'これからしゅっぱつします。',
-            speech: "これから しゅっぱつしま'す。",
+            written: 'それでは、これから出発します。',
+            reading: 'それでは、これからしゅっぱつします。',
+            speech: "それで'わ、これから しゅっぱつしま'す。",
             meanings: {
               en: 'We’re setting off now.',
               ja: '今から走り始める',
@@ -441,7 +441,7 @@ export const taxiDialogues: Dialogue[] = [
           {
             written: 'そんなに重いんですか？',
             reading: 'そんなにおもいんですか？',
-            speech: "そんなに' おもいんで'すか？",
+            speech: "そんなに おもい'んですか？",
             meanings: {
               en: 'Is it that heavy?',
               ja: '重さに驚いている',
