@@ -4,12 +4,11 @@ import { describe, expect, it } from 'vitest'
 import { vocabularySetSchema } from '@/content/schema'
 import { vocabularySets } from '@/content/vocabulary'
 
+import { moraCount } from '../../tests/support/moraCount'
+import { repeats } from '../../tests/support/repeats'
+
 const words = vocabularySets.flatMap((set) => set.words)
 const languages = ['en', 'ja', 'ko', 'zh_Hant'] as const
-const moraCount = (speech: string) =>
-  speech.replace(/[ゃゅょぁぃぅぇぉ'、。？！ ]/g, '').length
-const repeats = (values: string[]) =>
-  values.filter((value, index) => values.indexOf(value) !== index)
 
 describe('vocabulary', () => {
   it('has the nine sets and at least 160 words', () => {
@@ -60,8 +59,7 @@ describe.each(vocabularySets)('the $slug set', (set) => {
 
   it('speaks as many morae as the reading has', () => {
     for (const { written, reading, speech } of phrases) {
-      const spelled = toHiragana(reading, { convertLongVowelMark: false })
-      expect(moraCount(speech), written).toBe(moraCount(spelled))
+      expect(moraCount(speech), written).toBe(moraCount(reading))
     }
   })
 

@@ -302,7 +302,7 @@ export const directions: VocabularySet = {
       speech: 'うえ',
       meanings: { en: 'up, above', ja: '高いほう', ko: '위', zh_Hant: '上面' },
       reply: {
-        written: '階段を上るんですね。',
+        written: '階段をのぼるんですね。',
         reading: 'かいだんをのぼるんですね。',
         speech: "かいだんお のぼる'んですね。",
         meanings: {
@@ -326,7 +326,7 @@ export const directions: VocabularySet = {
         zh_Hant: '下面',
       },
       reply: {
-        written: '階段を下りるんですね。',
+        written: '階段をおりるんですね。',
         reading: 'かいだんをおりるんですね。',
         speech: "かいだんお おり'るんですね。",
         meanings: {
