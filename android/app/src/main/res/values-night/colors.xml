@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#10131C</color>
+</resources>
