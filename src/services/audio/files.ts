@@ -28,16 +28,22 @@ export function bundledUri(path: string): string {
  */
 export async function join(parts: Part[], name: string): Promise<string> {
   const pieces = await Promise.all(parts.map(readPart))
-  await (emptied ??= removeEarlierFiles())
+  // Nothing from an earlier launch is reused: an update may have changed the clips.
+  await (emptied ??= remove(folder))
   // The system may clear the cache folder while the app is running.
   await mkdir(folder)
   const path = `${folder}/${++filesWritten}-${name}.mp3`
-  await writeFile(path, pieces.join(''), 'base64')
+  try {
+    await writeFile(path, pieces.join(''), 'base64')
+  } catch (error) {
+    await remove(path)
+    throw error
+  }
   return fileUri(path)
 }
 
 export async function discard(joinedUri: string): Promise<void> {
-  await unlink(decodeURI(joinedUri.slice(FILE_SCHEME.length)))
+  await remove(decodeURI(joinedUri.slice(FILE_SCHEME.length)))
 }
 
 function fileUri(path: string): string {
@@ -52,8 +58,7 @@ async function readPart({ path, skip }: Part): Promise<string> {
   return base64.slice((skip / 3) * 4)
 }
 
-/** Nothing from an earlier launch is reused: an update may have changed the clips. */
-async function removeEarlierFiles(): Promise<void> {
-  // Leftovers are overwritten or never read, so failing here costs only space.
-  await unlink(folder).catch(() => {})
+/** `unlink` rejects when there is nothing to remove, which is just as good. */
+async function remove(path: string): Promise<void> {
+  await unlink(path).catch(() => {})
 }

@@ -54,7 +54,7 @@ function startJoining(clips: Clips, name: string): Joined {
 }
 
 function drop(name: string): void {
-  // A join that failed, or a file that the system has cleared, is already gone.
+  // A join that fails leaves nothing to discard.
   joined
     .get(name)
     ?.pending.then(discard)

@@ -1,0 +1,178 @@
+import { existsSync, readdirSync } from 'node:fs'
+import { describe, expect, it } from 'vitest'
+import {
+  LANGUAGES,
+  appName,
+  dependencies,
+  read,
+  readXml,
+  version,
+} from './projectFiles'
+
+const MAIN = 'android/app/src/main'
+const { manifest } = readXml(`${MAIN}/AndroidManifest.xml`)
+const { application } = manifest
+const gradle = read('android/app/build.gradle')
+const activity = read(`${MAIN}/java/app/miminare/MainActivity.kt`)
+
+/** Merges manifests as Gradle does, from the lowest priority to the highest. */
+function permissionsOf(buildType) {
+  const manifests = [
+    ...Object.keys(dependencies).map(
+      (name) => `node_modules/${name}/android/src/main`
+    ),
+    MAIN,
+    `android/app/src/${buildType}`,
+  ]
+    .map((folder) => `${folder}/AndroidManifest.xml`)
+    .filter(existsSync)
+  const names = new Set()
+  for (const path of manifests) {
+    for (const entry of readXml(path).manifest['uses-permission'] ?? []) {
+      const name = entry['android:name'].replace('android.permission.', '')
+      if (entry['tools:node'] === 'remove') names.delete(name)
+      else names.add(name)
+    }
+  }
+  return [...names].sort()
+}
+
+describe('permissions', () => {
+  it('a release asks only to see the network’s state and to vibrate', () => {
+    expect(permissionsOf('release')).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'VIBRATE',
+    ])
+  })
+
+  it('a debug build can reach Metro', () => {
+    expect(permissionsOf('debug')).toContain('INTERNET')
+  })
+})
+
+describe('the activity', () => {
+  it('is portrait, edge to edge, and told about the keyboard', () => {
+    expect(application.activity).toMatchObject({
+      'android:screenOrientation': 'portrait',
+      'android:windowSoftInputMode': 'adjustResize',
+      'android:theme': '@style/BootTheme',
+    })
+    expect(read('android/gradle.properties')).toMatch(
+      /^edgeToEdgeEnabled=true$/m
+    )
+  })
+
+  it('sets up screens and the splash before Android restores its state', () => {
+    expect(activity).toMatch(
+      /RNScreensFragmentFactory\(\)[^}]+RNBootSplash\.init\(this, R\.style\.BootTheme\)[^}]+super\.onCreate/
+    )
+  })
+
+  it('starts the component that index.js registers', () => {
+    expect(activity).toContain(`getMainComponentName(): String = "${appName}"`)
+  })
+})
+
+describe('resources', () => {
+  const files = readdirSync(`${MAIN}/res`, { recursive: true })
+    .map((path) => path.replaceAll('\\', '/'))
+    .filter((path) => path.includes('/'))
+
+  it('every reference resolves', () => {
+    const defined = files.flatMap((path) =>
+      path.startsWith('values')
+        ? Array.from(
+            read(`${MAIN}/res/${path}`).matchAll(
+              /<(color|string|style) name="(\w+)"/g
+            ),
+            ([, type, name]) => `@${type}/${name}`
+          )
+        : path.replace(/^([a-z]+).*\/(\w+)\..*/, '@$1/$2')
+    )
+    const used = [
+      'AndroidManifest.xml',
+      ...files
+        .filter((path) => path.endsWith('.xml'))
+        .map((path) => `res/${path}`),
+    ]
+      .flatMap(
+        (path) =>
+          JSON.stringify(readXml(`${MAIN}/${path}`)).match(/@[a-z]+\/\w+/g) ??
+          []
+      )
+      // AppCompat's own.
+      .filter((name) => !name.includes('/abc_'))
+    expect(used).toContain('@drawable/splash_logo')
+    expect(used.filter((name) => !defined.includes(name))).toEqual([])
+  })
+
+  it.each([
+    ['values', '#FFFFFF'],
+    ['values-night', '#10131C'],
+  ])('the splash in %s is %s', (folder, colour) => {
+    expect(
+      readXml(`${MAIN}/res/${folder}/colors.xml`).resources.color
+    ).toContainEqual({
+      name: 'ground',
+      '#text': colour,
+    })
+  })
+
+  it('the four languages are declared', () => {
+    expect(application['android:localeConfig']).toBe('@xml/locale_config')
+    const { locale } = readXml(`${MAIN}/res/xml/locale_config.xml`)[
+      'locale-config'
+    ]
+    expect(locale.map((entry) => entry['android:name'])).toEqual(LANGUAGES)
+  })
+
+  it('share’s file provider serves both cache folders and nothing else', () => {
+    const { provider } = readXml(
+      'node_modules/react-native-share/android/src/main/AndroidManifest.xml'
+    ).manifest.application
+    const resource = provider['meta-data']['android:resource'].slice(1)
+    expect(Object.keys(readXml(`${MAIN}/res/${resource}.xml`).paths)).toEqual([
+      'cache-path',
+      'external-cache-path',
+    ])
+  })
+})
+
+describe('Gradle', () => {
+  it('has the app’s id and version', () => {
+    expect(gradle).toContain('applicationId "app.miminare"')
+    expect(gradle).toContain(`versionName "${version}"`)
+  })
+
+  it('packs the shared assets, without those of the browser', () => {
+    const [, folder] = gradle.match(/main\.assets\.srcDirs \+= "(.+)"/)
+    expect(readdirSync(`android/app/${folder}`)).toEqual(
+      expect.arrayContaining(['fonts', 'sounds', 'voice'])
+    )
+    expect(gradle).toMatch(/ignoreAssetsPattern = ".*!\*\.woff2/)
+  })
+
+  it('never signs a release with the debug key', () => {
+    const [, release] = gradle.match(/buildTypes \{[^]*?release \{([^}]*)\}/)
+    expect(release).toContain('signingConfigs.findByName("release")')
+    expect(release).not.toContain('debug')
+  })
+
+  it('turns off every streaming module that video has on by default', () => {
+    const onByDefault = read(
+      'node_modules/react-native-video/android/gradle.properties'
+    ).match(/useExoplayer\w+(?==true)/g)
+    expect(onByDefault).toHaveLength(3)
+    for (const flag of onByDefault) {
+      expect(read('android/build.gradle')).toContain(`${flag} = false`)
+    }
+  })
+})
+
+it('the installed video library ducks other audio', () => {
+  expect(
+    read(
+      'node_modules/react-native-video/android/src/main/java/com/brentvatne/exoplayer/ReactExoplayerView.java'
+    )
+  ).toMatch(/requestAudioFocus\([^)]+AUDIOFOCUS_GAIN_TRANSIENT_MAY_DUCK\)/)
+})

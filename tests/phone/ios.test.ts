@@ -1,0 +1,158 @@
+import { existsSync, readdirSync } from 'node:fs'
+import { basename } from 'node:path'
+import plist from '@expo/plist'
+import sharp from 'sharp'
+import { describe, expect, it } from 'vitest'
+import xcode from 'xcode'
+import { XCODE_FILE } from '../../tools/phone/version'
+import {
+  LANGUAGES,
+  appName,
+  dependencies,
+  read,
+  readXml,
+  version,
+} from './projectFiles'
+
+const APP = 'ios/Miminare'
+const info = plist.parse(read(`${APP}/Info.plist`))
+const { objects, rootObject } = xcode.project(XCODE_FILE).parseSync()
+  .hash.project
+const byId = Object.assign({}, ...Object.values(objects))
+const ofKind = (kind) =>
+  Object.values(objects[kind]).filter((object) => object.isa)
+const unquote = (text) => text.replace(/^"|"$/g, '')
+
+const resources = ofKind('PBXResourcesBuildPhase')[0]
+  .files.map(({ value }) => byId[byId[value].fileRef])
+  .flatMap((file) => file.children?.map(({ value }) => byId[value]) ?? file)
+const resourcePaths = resources.map((file) => unquote(file.path))
+
+describe('the Xcode project', () => {
+  it('refers only to objects that it defines', () => {
+    const ids = read(XCODE_FILE).match(/\b[0-9A-F]{24}\b/g)
+    expect(ids.filter((id) => !byId[id])).toEqual([])
+  })
+
+  it('bundles only files that exist', () => {
+    expect(resourcePaths).toContain('Miminare/PrivacyInfo.xcprivacy')
+    expect(resourcePaths.filter((path) => !existsSync(`ios/${path}`))).toEqual(
+      []
+    )
+  })
+
+  it('bundles the voice and sounds as folders, which keeps their paths', () => {
+    const folders = resources.filter(
+      (file) => file.lastKnownFileType === 'folder'
+    )
+    expect(folders.map((file) => file.path)).toEqual([
+      '../assets/voice',
+      '../assets/sounds',
+    ])
+  })
+
+  it('bundles and registers each font', () => {
+    const fonts = readdirSync('assets/fonts').filter((name) =>
+      name.endsWith('.ttf')
+    )
+    expect([...info.UIAppFonts].sort()).toEqual(fonts)
+    expect(resourcePaths.map((path) => basename(path))).toEqual(
+      expect.arrayContaining(fonts)
+    )
+  })
+
+  it('builds an iPhone app with our id and version', () => {
+    const settings = ofKind('XCBuildConfiguration')
+      .map((configuration) => configuration.buildSettings)
+      .filter((each) => each.PRODUCT_NAME)
+    const expected = {
+      PRODUCT_BUNDLE_IDENTIFIER: '"app.miminare"',
+      MARKETING_VERSION: version,
+      TARGETED_DEVICE_FAMILY: 1,
+    }
+    expect(settings).toMatchObject([expected, expected])
+  })
+})
+
+describe('Info.plist', () => {
+  const purposes = Object.keys(info).filter((key) =>
+    key.endsWith('UsageDescription')
+  )
+
+  it('is portrait only, with no background mode', () => {
+    expect(info.UISupportedInterfaceOrientations).toEqual([
+      'UIInterfaceOrientationPortrait',
+    ])
+    expect(info.UIBackgroundModes).toBeUndefined()
+  })
+
+  it('names no protected resource but Photos', () => {
+    expect(purposes).toEqual([
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ])
+  })
+
+  it.each(LANGUAGES)('is declared and translated in %s', (language) => {
+    expect(info.CFBundleLocalizations).toContain(language)
+    expect(byId[rootObject].knownRegions.map(unquote)).toContain(language)
+    const path = `Miminare/${language}.lproj/InfoPlist.strings`
+    expect(resourcePaths).toContain(path)
+    expect(read(`ios/${path}`).match(/(?<=^")\w+(?=" = ".+";$)/gm)).toEqual(
+      purposes
+    )
+  })
+})
+
+it('the privacy manifest collects nothing and covers the libraries’ API use', () => {
+  const categories = (path) =>
+    read(path).match(/NSPrivacyAccessedAPICategory\w+/g) ?? []
+  const ofLibraries = Object.keys(dependencies)
+    .flatMap((name) =>
+      ['ios', 'apple'].map(
+        (folder) => `node_modules/${name}/${folder}/PrivacyInfo.xcprivacy`
+      )
+    )
+    .filter(existsSync)
+    .flatMap(categories)
+  const path = `${APP}/PrivacyInfo.xcprivacy`
+  expect(ofLibraries).not.toEqual([])
+  expect(categories(path)).toEqual(expect.arrayContaining(ofLibraries))
+  expect(plist.parse(read(path))).toMatchObject({
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: [],
+  })
+})
+
+it('the app starts our component behind a splash whose pictures exist', () => {
+  const delegate = read(`${APP}/AppDelegate.swift`)
+  expect(delegate).toContain(`withModuleName: "${appName}"`)
+  expect(delegate).toContain(
+    `initWithStoryboard("${info.UILaunchStoryboardName}"`
+  )
+
+  const { image, namedColor } = readXml(
+    `${APP}/${info.UILaunchStoryboardName}.storyboard`
+  ).document.resources
+  const imageSet = `${APP}/Images.xcassets/${image.name}.imageset`
+  const { images } = JSON.parse(read(`${imageSet}/Contents.json`))
+  expect(readdirSync(imageSet)).toEqual(
+    expect.arrayContaining(images.map((each) => each.filename))
+  )
+  const { colors } = JSON.parse(
+    read(`${APP}/Images.xcassets/${namedColor.name}.colorset/Contents.json`)
+  )
+  expect(colors.map((each) => each.appearances?.[0].value)).toEqual([
+    undefined,
+    'dark',
+  ])
+})
+
+it('the icon is what the App Store accepts', async () => {
+  const icon = sharp(`${APP}/Images.xcassets/AppIcon.appiconset/icon.png`)
+  expect(await icon.metadata()).toMatchObject({
+    width: 1024,
+    height: 1024,
+    hasAlpha: false,
+  })
+})
