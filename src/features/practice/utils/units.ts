@@ -9,7 +9,7 @@ export interface Part {
 }
 
 /** Days of the month whose reading is a word of its own. */
-export const irregularDays = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 14, 20, 24]
+const irregularDays = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 14, 20, 24]
 
 const places = [
   { name: 'thousands', size: 1000, irregular: [1, 3, 8] },

@@ -1,0 +1,21 @@
+import tiers from '@/content/catalogue.json'
+import type { Category, Format } from '@/features/drills/types'
+
+/** 0 is new to kana, 1 can read kana, 2 is experienced. */
+export type Level = 0 | 1 | 2
+
+/** Content items that open together, in teaching order. */
+export interface CatalogueTier {
+  category: Category
+  /** The highest level of learner to whom it is news. */
+  level: Level
+  items: {
+    id: string
+    formats: Format[]
+    /** Roughly how long its question takes to play. */
+    seconds: number
+  }[]
+}
+
+/** Written by `npm run catalogue`, so that Home need not load the content. */
+export const catalogue = tiers as CatalogueTier[]

@@ -1,0 +1,72 @@
+import { millisecondsInDay } from 'date-fns/constants'
+
+import { categories, type Category, type Step } from '@/features/drills/types'
+import { categoryOf } from '@/features/drills/utils/itemIds'
+import { createRandom } from '@/utils/random'
+
+import { arrange } from './arrange'
+import { chooseItems } from './chooseItems'
+import type { Choice } from './draft'
+import { place } from './placement'
+import type { SessionInput } from './sessionInput'
+
+/** Different items. A new one that is asked twice counts once. */
+export interface SessionCounts {
+  misses: number
+  reviews: number
+  fresh: number
+}
+
+export interface SessionPlan {
+  steps: Step[]
+  counts: SessionCounts
+  /** The categories that are in it. */
+  categories: Category[]
+  minutes: number
+}
+
+/** What a step takes on top of its audio. */
+const SECONDS_TO_ANSWER = 14
+const SECONDS_TO_READ = 4
+
+export function composeSession(given: SessionInput): SessionPlan {
+  const wanted = categories.filter((each) => given.categories.includes(each))
+  const input = { ...given, categories: wanted.length ? wanted : categories }
+  const random = createRandom(input.seed)
+  const placement = place(input.cards, input.startingPoint, input.categories)
+  const selection = chooseItems(input, placement, random)
+  const turns = arrange(selection, input.length, random)
+
+  const count = (reason: Choice['reason']): number =>
+    selection.choices.filter((choice) => choice.reason === reason).length
+  const seconds = turns.reduce(
+    (sum, { unit, role }) =>
+      sum +
+      unit.seconds +
+      (role === 'teach' ? SECONDS_TO_READ : SECONDS_TO_ANSWER),
+    0
+  )
+  return {
+    steps: turns.map(({ itemId, format, role }) => ({
+      itemId,
+      format,
+      role,
+      seed: random.seed(),
+      mixups: input.recentMisses.find((m) => m.itemId === itemId)?.mixups ?? [],
+    })),
+    counts: {
+      misses: count('miss'),
+      reviews: count('review'),
+      fresh: count('fresh'),
+    },
+    categories: categories.filter((category) =>
+      turns.some((turn) => categoryOf(turn.itemId) === category)
+    ),
+    minutes: Math.round(seconds / 60),
+  }
+}
+
+/** What a session at this time tomorrow would hold; never more than its length. */
+export function forecastTomorrow(input: SessionInput): SessionCounts {
+  return composeSession({ ...input, now: input.now + millisecondsInDay }).counts
+}

@@ -1,0 +1,108 @@
+import type { Category } from '@/features/drills/types'
+import type { StartingPoint } from '@/types/settings'
+
+import type { Card, Cards } from './card'
+import type { Level } from './catalogue'
+import { buildsOn, type Tier, tiers } from './curriculum'
+
+/** Where the learner stands, by their answers and then by their own word. */
+export interface Placement {
+  level: Level
+  /** Tiers taken as known: they are taught only when nothing else is left. */
+  assumed: Set<Tier>
+  /** Tiers that new things may come from. */
+  open: Set<Tier>
+}
+
+const cardsIn = (within: Tier[], cards: Cards): Card[] =>
+  within.flatMap((tier) => tier.units.flatMap((unit) => cards[unit.id] ?? []))
+
+/**
+ * The share of cards missed in their first three answers. Later practice does
+ * not change it, so a corrected level does not swing back.
+ */
+const stumbles = (met: Card[]): number =>
+  met.filter((card) => card.firstMiss > 0 && card.firstMiss <= 3).length /
+  met.length
+
+const struggles = (met: Card[]): boolean =>
+  met.length >= 3 && stumbles(met) > 0.55
+
+const breezes = (met: Card[], answers: number): boolean =>
+  met.length >= answers / 2 &&
+  met.reduce((sum, card) => sum + card.asked, 0) >= answers &&
+  stumbles(met) <= 0.07
+
+const cardsAt = (level: Level, cards: Cards, within = tiers): Card[] =>
+  cardsIn(
+    within.filter((tier) => tier.level === level),
+    cards
+  )
+
+/** The learner says that they read kana, and their kana and spelling agree. */
+function readsKana(cards: Cards, startingPoint: StartingPoint): boolean {
+  const kana = tiers.filter((tier) => tier.category === 'kana')
+  return (
+    startingPoint !== 'new' &&
+    !struggles(cardsAt(0, cards, kana)) &&
+    !struggles(cardsAt(1, cards, kana))
+  )
+}
+
+function levelOf(cards: Cards, startingPoint: StartingPoint): Level {
+  if (!readsKana(cards, startingPoint) && !breezes(cardsAt(0, cards), 16)) {
+    return 0
+  }
+  const basic = cardsAt(1, cards)
+  if (struggles(basic) || struggles(cardsAt(2, cards))) return 1
+  return startingPoint === 'experienced' || breezes(basic, 24) ? 2 : 1
+}
+
+/** Misses in a tier show that it is not known after all. */
+function isDoubted(tier: Tier, cards: Cards): boolean {
+  const met = cardsIn([tier], cards)
+  return met.length >= 3 && stumbles(met) > 0.35
+}
+
+function isMastered(tier: Tier, cards: Cards): boolean {
+  const met = cardsIn([tier], cards)
+  const firm = met.filter((card) => card.streak >= 2)
+  return met.length === tier.units.length && firm.length >= 0.7 * met.length
+}
+
+export function place(
+  cards: Cards,
+  startingPoint: StartingPoint,
+  categories: readonly Category[]
+): Placement {
+  const level = levelOf(cards, startingPoint)
+  // A quick beginner's answers look like a reader's, so only the learner's own
+  // word skips the kana.
+  const skipsKana = readsKana(cards, startingPoint)
+  const skippable = (tier: Tier): boolean =>
+    tier.level === 0 ? skipsKana : tier.level < level
+  const assumed = new Set(
+    tiers.filter(
+      (tier) =>
+        !categories.includes(tier.category) ||
+        (skippable(tier) && !isDoubted(tier, cards))
+    )
+  )
+
+  function isReady(category: Category): boolean {
+    const base = tiers.find((tier) => tier.category === buildsOn[category])
+    if (!base || base.level < level) return true
+    return categories.includes(base.category)
+      ? isMastered(base, cards)
+      : isReady(base.category)
+  }
+
+  const open = new Set<Tier>()
+  for (const category of categories.filter(isReady)) {
+    for (const tier of tiers.filter((each) => each.category === category)) {
+      open.add(tier)
+      if (!assumed.has(tier) && !isMastered(tier, cards)) break
+    }
+  }
+  return { level, assumed, open }
+}

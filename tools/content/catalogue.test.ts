@@ -1,0 +1,9 @@
+import { expect, test } from 'vitest'
+
+import { catalogue } from '@/features/practice/utils/catalogue'
+
+import { buildCatalogue } from './buildCatalogue'
+
+test('the catalogue matches the content (if not: npm run catalogue)', () => {
+  expect(catalogue).toEqual(buildCatalogue())
+})
