@@ -8,7 +8,7 @@ import {
   defineRecord,
   defineTable,
   type StoredRecord,
-} from '@/services/storage'
+} from '@/services/storage/records'
 
 import {
   accuracySchema,

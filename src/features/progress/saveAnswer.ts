@@ -13,7 +13,7 @@ import {
 } from './records'
 import type { Also } from './runs'
 import { tallyOutcome } from './stats'
-import { isScored, sessionOf } from './utils/session'
+import { attemptOf, isScored, sessionOf } from './utils/session'
 
 async function updateSchedule(
   tx: Transaction,
@@ -44,16 +44,10 @@ async function addAttempt(
   run: Run,
   index: number
 ): Promise<void> {
-  const { given, outcome, at } = run.answers[index]
   const page = attemptsRecord(run.id, index)
   tx.set(page, {
     ...(await tx.get(page)),
-    [index]: {
-      itemId: run.steps[index].itemId,
-      given,
-      correct: outcome === 'right',
-      answeredAt: at,
-    },
+    [index]: attemptOf(run.steps[index], run.answers[index]),
   })
 }
 

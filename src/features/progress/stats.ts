@@ -3,13 +3,9 @@ import { readRecords, type Transaction } from '@/services/storage'
 import { shiftDay } from '@/utils/days'
 
 import { accuracyRecord, outcomesRecord, sessionCountsRecord } from './records'
-import type { Accuracy, Outcome, Stats } from './types'
+import type { Outcome, Stats } from './types'
 import { daysShown } from './utils/streak'
-
-const outcomesKept = 30
-/** More than are shown, so that days under a wrong clock push out no real one. */
-const daysKept = 2 * daysShown
-const unasked: Accuracy = { right: 0, total: 0 }
+import { unasked, withAnswer, withOutcome, withSession } from './utils/tallies'
 
 /** Rejects if storage cannot be read. */
 export async function loadStats(today: string): Promise<Stats> {
@@ -37,25 +33,14 @@ export async function tallyOutcome(
     tx.get(accuracyRecord),
     tx.get(outcomesRecord),
   ])
-  const { right, total } = accuracy[outcome.category] ?? unasked
-  tx.set(accuracyRecord, {
-    ...accuracy,
-    [outcome.category]: {
-      right: right + Number(outcome.correct),
-      total: total + 1,
-    },
-  })
-  tx.set(outcomesRecord, [...outcomes, outcome].slice(-outcomesKept))
+  tx.set(accuracyRecord, withAnswer(accuracy, outcome))
+  tx.set(outcomesRecord, withOutcome(outcomes, outcome))
 }
 
 export async function tallySession(
   tx: Transaction,
   day: string
 ): Promise<void> {
-  const { total, byDay } = await tx.get(sessionCountsRecord)
-  const counted = Object.entries({ ...byDay, [day]: (byDay[day] ?? 0) + 1 })
-  tx.set(sessionCountsRecord, {
-    total: total + 1,
-    byDay: Object.fromEntries(counted.slice(-daysKept)),
-  })
+  const counts = await tx.get(sessionCountsRecord)
+  tx.set(sessionCountsRecord, withSession(counts, day))
 }

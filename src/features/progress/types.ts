@@ -9,7 +9,7 @@ import {
 } from '@/features/drills/types'
 
 const count = z.int().check(z.gte(0))
-export const daySchema = z.iso.date()
+const daySchema = z.iso.date()
 
 export const runSchema: z.ZodMiniType<Run> = z.object({
   id: z.string(),
@@ -120,6 +120,7 @@ export const sessionCountsSchema = z.object({
   total: count,
   byDay: z.record(daySchema, count),
 })
+export type SessionCounts = z.infer<typeof sessionCountsSchema>
 
 export interface RunReport {
   /** The streak as it was shown before the run, and as it is shown now. */

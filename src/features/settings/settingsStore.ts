@@ -1,29 +1,12 @@
 import uuid from 'react-native-uuid'
 import { create } from 'zustand'
 
-import { categories } from '@/features/drills/types'
-import { defineRecord, transact, watchRecords } from '@/services/storage'
+import { transact, watchRecords } from '@/services/storage'
 import { type Settings, settingsSchema } from '@/types/settings'
 
-type SettingsPatch = Partial<Omit<Settings, 'installId'>>
+import { settingsRecord } from './settingsRecord'
 
-export const settingsRecord = defineRecord<Settings>(
-  'settings',
-  settingsSchema,
-  {
-    uiLanguage: 'auto',
-    meaningLanguage: 'auto',
-    theme: 'system',
-    defaultSpeed: 1,
-    soundEffects: true,
-    showRomaji: true,
-    practiceLength: 10,
-    practiceCategories: [...categories],
-    startingPoint: 'new',
-    installId: '',
-  },
-  { survivesReset: true }
-)
+type SettingsPatch = Partial<Omit<Settings, 'installId'>>
 
 export const useSettings = create<Settings>(() => settingsRecord.initial)
 

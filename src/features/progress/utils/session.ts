@@ -1,9 +1,16 @@
 import type { Answer, Run, Step } from '@/features/drills/types'
 
-import type { Session } from '../types'
+import type { Attempt, Session } from '../types'
 
 export function isScored(step: Step, answer: Answer): boolean {
   return step.role === 'scored' && answer.outcome !== 'passed'
+}
+
+export function attemptOf(
+  { itemId }: Step,
+  { given, outcome, at }: Answer
+): Attempt {
+  return { itemId, given, correct: outcome === 'right', answeredAt: at }
 }
 
 /** The Session of a run whose first `savedSteps` steps are answered. */

@@ -1,0 +1,21 @@
+import { categories } from '@/features/drills/types'
+import { defineRecord } from '@/services/storage/records'
+import { type Settings, settingsSchema } from '@/types/settings'
+
+export const settingsRecord = defineRecord<Settings>(
+  'settings',
+  settingsSchema,
+  {
+    uiLanguage: 'auto',
+    meaningLanguage: 'auto',
+    theme: 'system',
+    defaultSpeed: 1,
+    soundEffects: true,
+    showRomaji: true,
+    practiceLength: 10,
+    practiceCategories: [...categories],
+    startingPoint: 'new',
+    installId: '',
+  },
+  { survivesReset: true }
+)

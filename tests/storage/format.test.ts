@@ -1,0 +1,117 @@
+import { describe, expect, test } from 'vitest'
+
+import { format1, format1Entries, format1Records } from '../fixtures/format1'
+import { type App, launch, play, runOf } from '../support/launch'
+
+const keys = Object.keys(format1)
+/** One key for each kind of record: the second part of a key names its kind. */
+const samples = [
+  ...new Map(keys.map((key) => [key.split('/')[1], key])).values(),
+]
+const run = runOf('new', [['day:20', 'wrong']], { slot: 'practice' })
+
+async function readAll(app: App) {
+  const records = await format1Records()
+  const values = await app.readRecords(records)
+  return Object.fromEntries(records.map(({ key }, n) => [key, values[n]]))
+}
+
+function expected(without?: string) {
+  return Object.fromEntries(
+    keys.filter((key) => key !== without).map((key) => [key, format1[key].data])
+  )
+}
+
+function setAside(app: App) {
+  return [...app.device.entries]
+    .filter(([key]) => key.startsWith('damaged/'))
+    .map(([, text]) => text)
+}
+
+test('format 1 opens whole, and is not rewritten', async () => {
+  const app = await launch(format1Entries())
+  expect(await readAll(app)).toStrictEqual(expected())
+  expect(app.problem()).toBeUndefined()
+  expect(app.device.entries).toEqual(format1Entries())
+})
+
+test('format 1 means what it meant', async () => {
+  const app = await launch(format1Entries())
+  expect(app.useSettings.getState()).toMatchObject({ theme: 'dark' })
+  const { streak, cards, openPractice } = app.useProgress.getState()
+  expect(streak).toEqual({
+    current: 2,
+    longest: 2,
+    lastActiveDate: '2027-03-01',
+  })
+  expect(openPractice?.answers).toHaveLength(1)
+  expect((await app.loadStats('2027-03-01')).totalSessions).toBe(2)
+  // These fail if an id no longer leads to the shard that holds it.
+  expect(await app.loadMixups(['day:20', 'katakana:シ'])).toEqual({
+    'day:20': ['day:21'],
+    'katakana:シ': ['katakana:ツ'],
+  })
+  expect(await app.readRecord(app.cardTable.shardOf('date:20'))).toMatchObject({
+    'date:20': cards['date:20'],
+  })
+})
+
+describe.each(samples)('%s', (key) => {
+  test.each([
+    ['cut short', '{"format":1,"epoch":0,"da'],
+    ['of the wrong shape', '{"format":1,"epoch":9e12,"data":"?"}'],
+  ])('%s is set aside, and costs that record only', async (_, text) => {
+    const app = await launch(format1Entries().set(key, text))
+    expect(await readAll(app)).toMatchObject(expected(key))
+    expect(app.problem()).toBe('damaged')
+    await play(app, run)
+    expect(setAside(app)).toEqual([text])
+
+    const next = await launch(app.device.entries)
+    await readAll(next)
+    expect(next.problem()).toBeUndefined()
+  })
+
+  test('from a newer version stops all writing', async () => {
+    const newer = () => format1Entries().set(key, '{"format":2,"rows":[]}')
+    const app = await launch(newer())
+    await readAll(app)
+    await app.changeSettings({ theme: 'light' })
+    expect((await play(app, run)).streakAfter).toBeGreaterThan(0)
+    await app.resetProgress()
+    await app.retryStorage()
+    expect(app.problem()).toBe('newer')
+    expect(app.device.entries).toEqual(newer())
+  })
+})
+
+test('a damaged entry costs that entry only', async () => {
+  const app = await launch(format1Entries())
+  const { key } = app.missTable.shardOf('day:20')
+  const misses = await app.loadMisses()
+  const data = { ...(format1[key].data as object), 'day:9': { count: 'x' } }
+  const text = JSON.stringify({ ...format1[key], data })
+  app.device.entries.set(key, text)
+  expect(await app.loadMisses()).toEqual(misses)
+  expect(setAside(app)).toEqual([text])
+  await app.retryStorage()
+  expect(await app.loadMisses()).toEqual(misses)
+  expect(app.problem()).toBeUndefined()
+})
+
+test('a damaged record is set aside even when it is replaced unread', async () => {
+  const app = await launch(new Map([['progress/run/other', '']]))
+  await app.saveOpenRun({ ...run, slot: 'other' })
+  expect(setAside(app)).toEqual([''])
+})
+
+test('a damaged record stays in place until its copy can be saved', async () => {
+  const app = await launch()
+  app.device.entries.set('progress/accuracy', '{')
+  app.device.capacity = 0
+  await play(app, run)
+  expect(app.device.entries.get('progress/accuracy')).toBe('{')
+  app.device.capacity = Infinity
+  await app.retryStorage()
+  expect(setAside(app)).toEqual(['{'])
+})
