@@ -6,4 +6,4 @@ export function withLock<T>(work: () => Promise<T>): Promise<T> {
 
 export function announceWrite(): void {}
 
-export function onWriteElsewhere(_listener: () => void): void {}
+export const onWriteElsewhere: (listener: () => void) => void = () => {}
