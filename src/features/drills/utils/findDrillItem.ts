@@ -7,8 +7,8 @@ import { vocabItem } from './vocabItems'
 /** Any item but a dialogue's or an announcement's, whose data loads later. */
 export function findDrillItem(id: string): Item | undefined {
   const key = parseItemId(id)
-  switch (key?.kind) {
-    case undefined:
+  if (!key) return undefined
+  switch (key.kind) {
     case 'dialogue':
     case 'station':
       return undefined

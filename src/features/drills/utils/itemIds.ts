@@ -110,8 +110,12 @@ export function isSayable(value: Value): boolean {
   }
 }
 
+export function isValueKind(kind: ItemKind): kind is Value['kind'] {
+  return ['number', 'time'].includes(kindCategories[kind])
+}
+
 export function isValue(key: ItemKey): key is Value {
-  return ['number', 'time'].includes(kindCategories[key.kind])
+  return isValueKind(key.kind)
 }
 
 function readId(id: string): ItemKey | undefined {
