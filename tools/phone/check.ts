@@ -1,6 +1,6 @@
 // Everything that can be checked of the phone builds without their SDKs:
 // `npm run check:phones`.
-import { execFileSync } from 'node:child_process'
+import { spawnSync } from 'node:child_process'
 import {
   existsSync,
   mkdtempSync,
@@ -30,7 +30,11 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_BY_SYSTEM[proces
 type Linked = Record<string, { platforms: Record<Platform, object | null> }>
 
 function run(program: string, args: string[]): string {
-  return execFileSync(program, args, { encoding: 'utf8', stdio: 'pipe' })
+  const { status, error, stdout, stderr } = spawnSync(program, args, {
+    encoding: 'utf8',
+  })
+  if (status !== 0) throw error ?? new Error(stderr || stdout)
+  return stdout
 }
 
 function readJson(path: string): ReturnType<typeof JSON.parse> {

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react'
-import { AppState, StyleSheet, View } from 'react-native'
+import { AppState, Platform, StyleSheet, View } from 'react-native'
 import Video, { type OnVideoErrorData, type VideoRef } from 'react-native-video'
 import { stop } from './playback'
 import { removePlayer, turnOf, usePlayers, type Player } from './players'
@@ -73,10 +73,10 @@ const PlayerView = memo(function PlayerView({
 })
 
 const styles = StyleSheet.create({
-  unseen: {
-    position: 'absolute',
-    width: 0,
-    height: 0,
-    overflow: 'hidden',
-  },
+  // Laying a video out delays its start in a browser, but phones never mount
+  // a view that has `display: 'none'`.
+  unseen:
+    Platform.OS === 'web'
+      ? { display: 'none' }
+      : { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
 })
