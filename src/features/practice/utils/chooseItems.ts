@@ -1,12 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
-import type { Category } from '@/features/drills/types'
 import { categoryOf, parseItemId } from '@/features/drills/utils/itemIds'
 import type { Random } from '@/utils/random'
 
 import type { Card } from './card'
-import { isLong, type Tier, tiers, type Unit, unitsById } from './curriculum'
+import { isLong, tiers, type Unit, unitsById } from './curriculum'
 import { type Choice, createDraft } from './draft'
+import { freshQuota, unmetUnits } from './newThings'
 import type { Placement } from './placement'
 import type { SessionInput } from './sessionInput'
 import { unitIdsOf } from './units'
@@ -19,51 +19,9 @@ export interface Selection {
 }
 
 const MISS_SHARE = 0.4
-/** For what was missed in tiers that the learner has not reached. */
+/** For misses that are beyond the learner: in a closed tier, or above their level. */
 const STRETCH_SHARE = 0.2
 const LONG_PLAY_SHARE = 0.2
-/** The most new things that a beginner meets at a sitting. */
-const BEGINNER_LIMIT = 10
-const FIRST_ROW = 5
-/** How many turns kana get for each one of another category, by level. */
-const KANA_TURNS = [4, 2, 1]
-
-/** The fewest and the most new things, which steer towards 80–90% right. */
-function freshQuota(input: SessionInput, level: number): [number, number] {
-  const { recentOutcomes, length } = input
-  const right = recentOutcomes.filter((outcome) => outcome.correct).length
-  // Five imagined answers, so that one early miss does not set the pace.
-  const accuracy = (right + 4.25) / (recentOutcomes.length + 5)
-  const most = level > 0 ? 0.7 * length : Math.min(length / 2, BEGINNER_LIMIT)
-  if (accuracy < 0.7) return [0, 0.3 * length]
-  return [(accuracy < 0.8 ? 0.1 : accuracy < 0.9 ? 0.2 : 0.3) * length, most]
-}
-
-/** The tiers' unmet units: each category in teaching order, taking turns. */
-function unmetUnits(
-  from: Tier[],
-  { cards }: SessionInput,
-  level: number,
-  random: Random
-): Unit[] {
-  const queues = new Map<Category, Unit[]>()
-  for (const { category, units } of from) {
-    const unmet = units.filter((unit) => !(unit.id in cards))
-    queues.set(category, [...(queues.get(category) ?? []), ...unmet])
-  }
-  const turns = random.shuffle(
-    [...queues].flatMap(([category, queue]) =>
-      Array<Unit[]>(category === 'kana' ? KANA_TURNS[level] : 1).fill(queue)
-    )
-  )
-  const opensWithKana = level === 0 && !(tiers[0].units[0].id in cards)
-  const order =
-    (opensWithKana && queues.get('kana')?.splice(0, FIRST_ROW)) || []
-  while (turns.some((queue) => queue.length > 0)) {
-    order.push(...turns.flatMap((queue) => queue.splice(0, 1)))
-  }
-  return order
-}
 
 export function chooseItems(
   input: SessionInput,
@@ -95,8 +53,13 @@ export function chooseItems(
 
   function isStretch(unitId: string): boolean {
     const tier = unitsById.get(unitId)?.tier
-    const reached = tier && (open.has(tier) || assumed.has(tier))
-    return !reached && !cards[unitId]?.streak
+    const card: Card | undefined = cards[unitId]
+    if (!tier || card?.streak) return false
+    const neverRight = !card || card.missed === card.asked
+    return (
+      !assumed.has(tier) &&
+      (!open.has(tier) || (tier.level > level && neverRight))
+    )
   }
   let stretchLeft = STRETCH_SHARE * length
 
@@ -149,35 +112,45 @@ export function chooseItems(
   const [fewest, most] = freshQuota(input, level)
   // The last place is kept for a question that is likely to go well.
   const room = length - 1
+  const oldRoom = room - Math.min(fewest, unmet.length)
 
   retry(MISS_SHARE * length)
-  review(due, room - Math.min(fewest, unmet.length))
+  review(due, oldRoom)
+  retry(oldRoom)
   introduce(unmet, most, room)
   retry(room)
   review(due, room)
   if (unmet.length === 0) introduce(leftOver, most, room)
   review(met.filter(isRested), room)
 
-  const isLikely = (unit: Unit): boolean =>
-    !isLong(unit) && cards[unit.id].streak >= 2 && fading(cards[unit.id]) < 1.5
-  const likelyChoice = (): Choice | undefined =>
-    choices
-      .filter(({ reason, unit }) => reason === 'review' && isLikely(unit))
-      .sort((a, b) => cards[b.unit.id].streak - cards[a.unit.id].streak)[0]
-
-  if (!likelyChoice()) review(met.filter(isLikely), choices.length + 1)
-  const closer = likelyChoice()
   const repeatable = fresh().filter(({ unit }) => !isLong(unit)).length
-  const secondAsks = (level === 0 ? 2 : 1) * repeatable
-  if (closer || repeatable === 0)
-    review([...due, ...met.filter(isRested)], length)
+  /** The firmest review among `units`; one is added if none is chosen yet. */
+  function closeWith(units: Unit[]): Choice | undefined {
+    const find = (): Choice | undefined =>
+      choices
+        .filter((c) => c.reason === 'review' && units.includes(c.unit))
+        .sort((a, b) => cards[b.unit.id].streak - cards[a.unit.id].streak)[0]
+    if (!find()) review(units, Math.min(choices.length + 1, length))
+    return find()
+  }
+  const held = met.filter((unit) => !isLong(unit) && cards[unit.id].streak > 0)
+  const firm = held.filter(
+    ({ id }) => cards[id].streak >= 2 && fading(cards[id]) < 1.5
+  )
+  // With nothing firm, a thing just taught closes; failing that, the least faded.
+  const closer =
+    closeWith(firm) ??
+    (repeatable === 0 ? closeWith(held.slice(-1)) : undefined)
+  if (closer) review([...due, ...met.filter(isRested)], length)
 
-  // A short history: what was met earlier today, then more that is new.
-  review(met, length - Math.min(secondAsks, repeatable))
-  introduce([...unmet, ...leftOver], length, length - secondAsks)
+  // A short history leaves places. They go to a second ask of each new thing,
+  // what was met today, a beginner's third asks, more lessons and more examples.
+  review(met, length - repeatable)
+  const distinct = length - (level === 0 ? 2 : 1) * repeatable
+  introduce([...unmet, ...leftOver], length, distinct)
   const rules = met.filter((unit) => unit.pattern && !isStretch(unit.id))
   for (const unit of [...rules, ...rules, ...rules]) {
-    if (choices.length < length - secondAsks) draft.add(unit, 'review')
+    if (choices.length < distinct) draft.add(unit, 'review')
   }
   return { choices, closer }
 }

@@ -39,21 +39,24 @@ const cardsAt = (level: Level, cards: Cards, within = tiers): Card[] =>
     cards
   )
 
-/** The learner says that they read kana, and their kana and spelling agree. */
+/** The learner says that they read kana, and their answers do not deny it. */
 function readsKana(cards: Cards, startingPoint: StartingPoint): boolean {
   const kana = tiers.filter((tier) => tier.category === 'kana')
+  const words = cardsAt(1, cards, kana)
+  // The experienced spell no words at first, so their other answers must tell.
+  const advanced = startingPoint === 'experienced' ? cardsAt(2, cards) : []
+  const guessing = struggles(advanced) && stumbles(advanced) > 0.7
   return (
     startingPoint !== 'new' &&
     !struggles(cardsAt(0, cards, kana)) &&
-    !struggles(cardsAt(1, cards, kana))
+    !(words.length >= 3 ? struggles(words) : guessing)
   )
 }
 
 function levelOf(cards: Cards, startingPoint: StartingPoint): Level {
-  if (!readsKana(cards, startingPoint) && !breezes(cardsAt(0, cards), 16)) {
-    return 0
-  }
   const basic = cardsAt(1, cards)
+  const outgrewKana = breezes(cardsAt(0, cards), 16) && !struggles(basic)
+  if (!readsKana(cards, startingPoint) && !outgrewKana) return 0
   if (struggles(basic) || struggles(cardsAt(2, cards))) return 1
   return startingPoint === 'experienced' || breezes(basic, 24) ? 2 : 1
 }

@@ -15,7 +15,7 @@ export interface ScoredAnswer {
   at: number
 }
 
-const scheduler = fsrs({ request_retention: 0.9, maximum_interval: 365 })
+const scheduler = fsrs({ request_retention: 0.92, maximum_interval: 365 })
 
 function review(card: Card | undefined, answer: ScoredAnswer): Card {
   const { correct, format, at } = answer
