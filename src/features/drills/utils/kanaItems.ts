@@ -6,10 +6,14 @@ import { itemIds, scriptOf, type Script } from './itemIds'
 import { kanaExampleOf } from './kanaExampleOf'
 import { answersOf, utteranceOf } from './phrases'
 import { romajiOf } from './romajiOf'
-import { inScript, soundOf, withoutMarks } from './sounds'
+import { inScript, spellingsOf, withoutMarks } from './sounds'
+
+const levels = new Map(
+  kanaRows.flatMap((row) => row.cells.map((cell) => [cell, row.level]))
+)
 
 const levelOf = (hiragana: string): KanaLevel | undefined =>
-  kanaRows.find((row) => row.cells.includes(hiragana))?.level
+  levels.get(hiragana)
 
 /** A script's kana in chart order: one level's, or all 104. */
 export function glyphsOf(script: Script, level?: number): string[] {
@@ -40,8 +44,7 @@ export function kanaItem(glyph: string): Item | undefined {
   if (!tier || inScript(hiragana, script) !== glyph) return undefined
 
   const romaji = romajiOf({ reading: glyph })
-  const sound = soundOf(glyph)
-  const alike = allKana.filter((kana) => soundOf(kana) === sound)
+  const alike = spellingsOf(hiragana)
   return {
     id: itemIds.kana(glyph),
     kind: script,

@@ -179,15 +179,17 @@ export function readValue(
   typed: string
 ): ReadValue | undefined {
   const text = cleanTyped(typed)
-  const found = [
+  let misreading: ReadValue | undefined
+  for (const spelling of [
     ...spacedPair(kind, typed),
     text,
     ...valueSpellings(text),
-  ].flatMap((spelling) => {
+  ]) {
     const read = readers[kind](soundOf(spelling).replace(/ですね?$/, ''))
-    return read ? [{ ...read, spelling }] : []
-  })
-  return found.find((read) => !read.misread) ?? found[0]
+    if (read?.misread) misreading ??= { ...read, spelling }
+    else if (read) return { ...read, spelling }
+  }
+  return misreading
 }
 
 export function isAmbiguousDate(typed: string): boolean {

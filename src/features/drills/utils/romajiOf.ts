@@ -44,12 +44,13 @@ function asPronounced(reading: string, speech: string): string {
   if (withoutMarks(speech).length !== letters.length) return reading
   let next = 0
   return speech
-    .replace(/'/g, '')
+    .replace(/['、。？！]/g, (mark) => (reading.includes(mark) ? mark : ''))
     .replace(/[ぁ-ゔー]/g, (sound) => {
       const letter = letters[next++]
       return particles[letter + sound] ?? letter
     })
     .replace(/(こんにち|こんばん) /, '$1')
+    .replace(/です|でした|ください/g, ' $&')
 }
 
 /**

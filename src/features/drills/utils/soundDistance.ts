@@ -28,6 +28,8 @@ interface Mora {
   glide: boolean
   /** '' for ん and っ. */
   vowel: string
+  /** The consonants that this one is taken for. */
+  near: string[]
 }
 
 const morae = new Map<string, Mora>()
@@ -37,7 +39,8 @@ function moraOf(kana: string): Mora {
   if (known) return known
   const [, consonant, glide, vowel] =
     /^(.*?)(\By)?([aiueo]?)$/.exec(romajiOf({ reading: kana })) ?? []
-  const mora = { consonant, glide: Boolean(glide), vowel }
+  const near = nearConsonants.filter((pair) => pair.includes(consonant)).flat()
+  const mora = { consonant, glide: Boolean(glide), vowel, near }
   morae.set(kana, mora)
   return mora
 }
@@ -46,12 +49,7 @@ function swapCost(a: Mora, b: Mora): number {
   if (a === b) return 0
   const sameConsonant = a.consonant === b.consonant
   if (a.vowel !== b.vowel) return sameConsonant && a.glide === b.glide ? 0.7 : 1
-  if (sameConsonant) return 0.4
-  return nearConsonants.some(
-    (pair) => pair.includes(a.consonant) && pair.includes(b.consonant)
-  )
-    ? 0.4
-    : 0.8
+  return sameConsonant || a.near.includes(b.consonant) ? 0.4 : 0.8
 }
 
 /** A long vowel, っ or ん is easier to miss than a whole syllable. */
@@ -61,11 +59,11 @@ const dropCost = (mora: Mora): number =>
 const readings = new Map<string, Mora[]>()
 
 function moraeOf(reading: string): Mora[] {
-  const known =
-    readings.get(reading) ??
-    splitMorae(soundOf(withoutMarks(reading))).map(moraOf)
-  readings.set(reading, known)
-  return known
+  const known = readings.get(reading)
+  if (known) return known
+  const split = splitMorae(soundOf(withoutMarks(reading))).map(moraOf)
+  readings.set(reading, split)
+  return split
 }
 
 /** An edit distance by mora, in which like sounds are cheap. 0 is the same sound. */

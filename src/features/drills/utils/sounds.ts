@@ -1,11 +1,19 @@
-import { toHiragana, toKatakana } from 'wanakana'
 import type { Script } from './itemIds'
 
-/** Changes the script of kana, and leaves every other character as it is. */
+const SCRIPT_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0)
+
+/**
+ * Changes the script of kana, and leaves every other character as it is.
+ * wanakana's converters also rewrite ー, and are too slow to run per option.
+ */
 export function inScript(text: string, script: Script): string {
-  return script === 'katakana'
-    ? text.replace(/[ぁ-ゔ]+/g, (kana) => toKatakana(kana))
-    : text.replace(/[ァ-ヴ]+/g, (kana) => toHiragana(kana))
+  const [other, offset] =
+    script === 'katakana'
+      ? [/[ぁ-ゔ]/g, SCRIPT_OFFSET]
+      : [/[ァ-ヴ]/g, -SCRIPT_OFFSET]
+  return text.replace(other, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + offset)
+  )
 }
 
 const kanaByVowel = {
@@ -40,6 +48,13 @@ export function soundOf(text: string): string {
     vowel = vowels.get(sound)
     return sound
   })
+}
+
+/** A hiragana, with any other that sounds the same: じ and ぢ. */
+export function spellingsOf(kana: string): string[] {
+  return (
+    Object.entries(sameSounds).find((pair) => pair.includes(kana)) ?? [kana]
+  )
 }
 
 /** Leaves out spaces, punctuation and the accent marks of `speech`. */

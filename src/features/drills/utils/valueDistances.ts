@@ -33,11 +33,15 @@ function distanceBy(
   reading: (value: number) => string,
   areConfused: (a: number, b: number) => boolean = areConfusedCounts
 ): Distance<number> {
-  return (a, b) =>
-    Math.min(
+  const known: number[][] = []
+  return (a, b) => {
+    known[a] ??= []
+    known[a][b] ??= Math.min(
       soundDistance(reading(a), reading(b)),
       areConfused(a, b) ? EASILY_CONFUSED : Infinity
     )
+    return known[a][b]
+  }
 }
 
 /** How far apart two values of one part sound. */

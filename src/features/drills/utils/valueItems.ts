@@ -10,7 +10,7 @@ import { inScript } from './sounds'
 type Shown = Omit<Utterance, 'reading'> & Pick<Item, 'tier'>
 
 /** The lowest tier whose range holds the number. */
-export function numberTier(value: number): Item['tier'] {
+function numberTier(value: number): Item['tier'] {
   if (value <= 10) return 1
   if (value <= 100) return 2
   return value <= 1000 ? 3 : 4
