@@ -22,3 +22,15 @@ it.each([
 it('passes what Hermes has', () => {
   expect(gapsIn('[...list].sort(); new Intl.DateTimeFormat("ja")')).toEqual([])
 })
+
+it('passes a comment, but not the code after one', () => {
+  expect(gapsIn('  // Hermes has no Intl.PluralRules')).toEqual([])
+  expect(gapsIn('/*#__PURE__*/ new Intl.PluralRules()')).toHaveLength(1)
+})
+
+it('excuses a library only for the uses that were read', () => {
+  const file = 'node_modules/i18next/index.js'
+  expect(gapsIn('new Intl.PluralRules(); list.toSorted()', file)).toEqual([
+    `${file}: .toSorted`,
+  ])
+})
