@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import type { Language } from '@/types/language'
+import { Label } from './Label'
+import { themed } from './theme'
+
+export type Choice<Value> = { value: Value; label: string; language?: Language }
+
+type ChoicesProps<Value> = {
+  label: string
+  /** The label is read by screen readers but not shown. */
+  hideLabel?: boolean
+  choices: readonly Choice<Value>[]
+  /** A list makes the choices checkboxes. */
+  selected: Value | readonly Value[]
+  onSelect: (value: Value) => void
+}
+
+/** A wrapping row of choices: radio buttons, or checkboxes. */
+export function Choices<Value extends string | number | boolean>({
+  label,
+  hideLabel,
+  choices,
+  selected,
+  onSelect,
+}: ChoicesProps<Value>): ReactElement {
+  const styles = useStyles()
+  const many = Array.isArray(selected)
+  return (
+    <View style={styles.group}>
+      {!hideLabel && <Label bold>{label}</Label>}
+      <View
+        role={many ? 'group' : 'radiogroup'}
+        aria-label={label}
+        style={styles.row}
+      >
+        {choices.map(({ value, label: text, language }) => {
+          const checked = many ? selected.includes(value) : selected === value
+          return (
+            <Pressable
+              key={String(value)}
+              role={many ? 'checkbox' : 'radio'}
+              aria-checked={checked}
+              onPress={() => onSelect(value)}
+              style={({ pressed }) => [
+                styles.choice,
+                checked && styles.checked,
+                pressed && styles.pressed,
+              ]}
+            >
+              <Label
+                center
+                language={language}
+                tone={checked ? 'accentInk' : 'ink'}
+              >
+                {text}
+              </Label>
+            </Pressable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    group: { gap: 8 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    choice: {
+      flexGrow: 1,
+      maxWidth: '100%',
+      minHeight: 44,
+      minWidth: 44,
+      paddingHorizontal: 9,
+      paddingVertical: 5,
+      justifyContent: 'center',
+      borderRadius: 10,
+      borderWidth: 1,
+      borderColor: palette.line,
+    },
+    checked: {
+      paddingHorizontal: 8,
+      paddingVertical: 4,
+      borderWidth: 2,
+      borderColor: palette.accentInk,
+      backgroundColor: palette.accentWash,
+    },
+    pressed: { backgroundColor: palette.accentWashPressed },
+  })
+)

@@ -1,0 +1,116 @@
+import { type ReactElement, type ReactNode, use } from 'react'
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native'
+import { LanguageContext } from '@/i18n/languages'
+import { type Language, languageTags } from '@/types/language'
+import type { Tone } from './palette'
+import { usePalette } from './theme'
+
+type Variant = keyof typeof sizes
+
+export type LabelProps = TextProps & {
+  variant?: Variant
+  tone?: Tone
+  bold?: boolean
+  center?: boolean
+  /** The text's language, where it is not the interface's. */
+  language?: Language
+}
+
+const boldVariants: Variant[] = ['title', 'section']
+
+// Text that is large already grows less, so that it still fits a narrow phone.
+const growthLimits: Partial<Record<Variant, number>> = {
+  glyph: 1.2,
+  answer: 1.4,
+  title: 1.6,
+}
+
+// In Chinese text only kana are known to be Japanese.
+const japaneseRuns: Record<Exclude<Language, 'ja'>, RegExp> = {
+  en: /([\u3001-\u30ff\u4e00-\u9fff]+)/,
+  ko: /([\u3001-\u30ff\u4e00-\u9fff]+)/,
+  zh_Hant: /([\u3041-\u30ff]+)/,
+}
+
+function languageProps(language: Language): TextProps {
+  const prop = Platform.OS === 'web' ? 'lang' : 'accessibilityLanguage'
+  return { [prop]: languageTags[language] }
+}
+
+/** All text in the app. Japanese gets the bundled font, also inside other languages. */
+export function Label({
+  variant = 'body',
+  tone = 'ink',
+  bold = boldVariants.includes(variant),
+  center,
+  language,
+  style,
+  children,
+  ...props
+}: LabelProps): ReactElement {
+  const palette = usePalette()
+  const shownIn = language ?? use(LanguageContext)
+  const japaneseFont = bold ? fonts.japaneseBold : fonts.japanese
+
+  let content: ReactNode = children
+  if (shownIn !== 'ja' && typeof children === 'string') {
+    const runs = children.split(japaneseRuns[shownIn])
+    if (runs.length > 1) {
+      content = runs.map((run, index) =>
+        index % 2 === 0 ? (
+          run
+        ) : (
+          <Text key={index} style={japaneseFont} {...languageProps('ja')}>
+            {run}
+          </Text>
+        )
+      )
+    }
+  }
+
+  return (
+    <Text
+      maxFontSizeMultiplier={growthLimits[variant]}
+      {...languageProps(shownIn)}
+      {...props}
+      style={[
+        sizes[variant],
+        fonts.base,
+        shownIn === 'ja' ? japaneseFont : bold && fonts.bold,
+        center && fonts.center,
+        { color: palette[tone] },
+        style,
+      ]}
+    >
+      {content}
+    </Text>
+  )
+}
+
+/** The font of Japanese text, for the one place that cannot use Label: a text field. */
+export const japaneseFontFamily = Platform.select({
+  web: 'NotoSansJP-Regular, sans-serif',
+  default: 'NotoSansJP-Regular',
+})
+
+const sizes = StyleSheet.create({
+  glyph: { fontSize: 56, lineHeight: 72 },
+  answer: { fontSize: 32, lineHeight: 44 },
+  title: { fontSize: 22, lineHeight: 30 },
+  phrase: { fontSize: 20, lineHeight: 29 },
+  section: { fontSize: 17, lineHeight: 24 },
+  body: { fontSize: 15, lineHeight: 22 },
+  note: { fontSize: 13, lineHeight: 18 },
+})
+
+const fonts = StyleSheet.create({
+  base: { includeFontPadding: false },
+  bold: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+  // Android looks for a separate "_bold" file if a custom family is given a weight.
+  japanese: { fontFamily: japaneseFontFamily, fontWeight: '400' },
+  japaneseBold: {
+    fontFamily: japaneseFontFamily.replace('Regular', 'Bold'),
+    fontWeight: '400',
+  },
+})

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react'
+import { useMeaningLanguage } from '@/i18n/languages'
+import type { Meanings } from '@/types/language'
+import { Label, type LabelProps } from './Label'
+
+type MeaningProps = Omit<LabelProps, 'children' | 'language'> & { of: Meanings }
+
+/** A meaning, in the language that the learner chose for meanings. */
+export function Meaning({ of, ...props }: MeaningProps): ReactElement {
+  const language = useMeaningLanguage()
+  return (
+    <Label language={language} {...props}>
+      {of[language]}
+    </Label>
+  )
+}

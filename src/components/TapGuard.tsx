@@ -1,0 +1,44 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+
+/** How long after one tap a second still belongs to a double tap. */
+const DOUBLE_TAP_MS = 300
+
+/** False inside a guard that is ignoring taps, so that keys can be ignored too. */
+export const SettledContext = createContext(true)
+
+type TapGuardProps = {
+  /** Taps are ignored for a moment after mounting, and whenever this changes. */
+  phase?: string
+  style?: StyleProp<ViewStyle>
+  children: ReactNode
+}
+
+/** Keeps the second half of a double tap off whatever has just appeared under the thumb. */
+export function TapGuard({
+  phase = '',
+  style,
+  children,
+}: TapGuardProps): ReactElement {
+  const [settledPhase, setSettledPhase] = useState<string>()
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledPhase(phase), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [phase])
+  return (
+    <View style={[styles.content, style]}>
+      <SettledContext value={settledPhase === phase}>{children}</SettledContext>
+      {settledPhase !== phase && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ content: { gap: 8 } })
