@@ -33,6 +33,8 @@ export interface Utterance {
   written: string
   /** What is spoken, in kana. */
   reading: string
+  /** How it is pronounced, with its pitch falls: see `phraseSchema`. */
+  speech?: string
   meanings: Meanings
   clips: Clips
 }

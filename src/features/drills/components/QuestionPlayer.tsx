@@ -1,0 +1,80 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { Icon } from '@/components/Icon'
+import { SoundNotice } from '@/components/SoundNotice'
+import { themed } from '@/components/theme'
+import { useShortcuts } from '@/utils/useShortcuts'
+import { changeSpeed, speak } from '../engine'
+import { useRun } from '../runStore'
+import { SpeedDial } from './SpeedDial'
+
+type QuestionPlayerProps = {
+  speed: number
+  /** One row, to leave room for a keyboard or for long options. */
+  compact?: boolean
+}
+
+const replay = (): void => void speak()
+
+/** Replay, speed and retry for the step on screen. */
+export function QuestionPlayer({
+  speed,
+  compact,
+}: QuestionPlayerProps): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const sound = useRun((state) => state.sound)
+  useShortcuts({ ' ': replay })
+  return (
+    <>
+      <View style={compact ? styles.row : styles.column}>
+        <Pressable
+          role="button"
+          aria-label={t('quiz.play')}
+          onPress={replay}
+          style={({ pressed }) => [
+            styles.play,
+            compact && styles.small,
+            pressed && styles.pressed,
+          ]}
+        >
+          <Icon
+            of={sound === 'playing' ? AudioLines : Volume2}
+            tone="onAccent"
+            size={compact ? 26 : 40}
+          />
+        </Pressable>
+        <View style={compact && styles.dial}>
+          <SpeedDial
+            hideLabel
+            label={t('quiz.speed')}
+            selected={speed}
+            onSelect={changeSpeed}
+          />
+        </View>
+      </View>
+      {sound === 'failed' && <SoundNotice onRetry={replay} />}
+    </>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    column: { alignItems: 'center', gap: 16 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    play: {
+      width: 96,
+      height: 96,
+      borderRadius: 48,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: palette.accent,
+    },
+    small: { width: 52, height: 52 },
+    pressed: { backgroundColor: palette.accentPressed },
+    dial: { flex: 1 },
+  })
+)

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react'
+import { Choices } from '@/components/Choices'
+import { type Speed, speeds } from '@/types/settings'
+
+type SpeedDialProps = {
+  label: string
+  hideLabel?: boolean
+  selected: number
+  onSelect: (speed: Speed) => void
+}
+
+const choices = speeds.map((value) => ({ value, label: `${value}×` }))
+
+export function SpeedDial({
+  selected,
+  ...props
+}: SpeedDialProps): ReactElement {
+  return <Choices {...props} choices={choices} selected={selected as Speed} />
+}

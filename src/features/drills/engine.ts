@@ -1,0 +1,180 @@
+import uuid from 'react-native-uuid'
+import type { Clips } from '@/content/clipIds'
+import { finishRun, saveOpenRun } from '@/features/progress/runs'
+import { saveAnswer } from '@/features/progress/saveAnswer'
+import { useSettings } from '@/features/settings/settingsStore'
+import { lazyScreens } from '@/navigation/lazyScreens'
+import { navigator, replaceScreen } from '@/navigation/navigator'
+import { play, prepare, stop } from '@/services/audio'
+import { type ActiveRun, type LoadedRun, type Mode, useRun } from './runStore'
+import type { Answer, Run, Step } from './types'
+import { judgeReply } from './utils/gradeAnswer'
+import { loadItemFinder } from './utils/loadItemFinder'
+import { answerOf } from './utils/runRules'
+
+const { getState, setState } = useRun
+
+/** A run that starts now, at the default speed. */
+export function newRun(
+  plan: Omit<Run, 'id' | 'speed' | 'startedAt' | 'answers'>
+): Run {
+  const speed = useSettings.getState().defaultSpeed
+  return { ...plan, id: uuid.v4(), speed, startedAt: Date.now(), answers: [] }
+}
+
+/** What a step plays. A scene that is being taught plays only the line that matters. */
+export function clipsOf(
+  step: Step | undefined,
+  find: LoadedRun['find']
+): Clips | undefined {
+  const item = step && find(step.itemId)
+  if (!item?.scene) return item?.clips
+  return step?.role === 'teach' ? item.scene.line.clips : item.scene.clips
+}
+
+let plays = 0
+
+/** Plays the step on screen, and gets the next one ready. */
+export async function speak(): Promise<void> {
+  const { active, sound } = getState()
+  if (!active) return
+  const { run, cursor, find } = active
+  const clips = clipsOf(run.steps[cursor], find)
+  if (!clips) return
+
+  const thisPlay = ++plays
+  const playing = play([clips], {
+    rate: run.speed,
+    onSound: () => {
+      setState({ sound: 'playing' })
+      const upcoming = clipsOf(run.steps[cursor + 1], find)
+      if (upcoming) prepare(upcoming)
+    },
+  })
+  if (sound === 'failed') setState({ sound: 'idle' })
+  const outcome = await playing
+  if (thisPlay === plays)
+    setState({ sound: outcome === 'failed' ? 'failed' : 'idle' })
+}
+
+let isStarting = false
+
+/** Opens a new or resumed run at its first unanswered step. */
+export async function startRun(stored: Run, mode: Mode = {}): Promise<void> {
+  if (isStarting || getState().active) return
+  isStarting = true
+  try {
+    const screen = mode.screen ?? 'Quiz'
+    const [find] = await Promise.all([
+      loadItemFinder(stored.steps.map(({ itemId }) => itemId)),
+      lazyScreens[screen].preload(),
+    ])
+    // An update may have dropped an item from a run that was stored before it.
+    const answered = stored.answers.length
+    const steps = stored.steps.filter(
+      (step, index) => index < answered || find(step.itemId)
+    )
+    const run = { ...stored, steps }
+    const active = { run, mode, find, cursor: answered }
+
+    if (answered >= steps.length) {
+      finish(active)
+      navigator.navigate(mode.endScreen ?? 'Results')
+      return
+    }
+    setState({ active, sound: 'idle' })
+    void speak()
+    void saveOpenRun(run)
+    if (navigator.getCurrentRoute()?.name === 'Results') replaceScreen(screen)
+    else navigator.navigate(screen)
+  } finally {
+    isStarting = false
+  }
+}
+
+function record(active: ActiveRun, answer: Answer): void {
+  const { mode, cursor } = active
+  const answered = { ...active.run, answers: [...active.run.answers, answer] }
+  const run = {
+    ...answered,
+    steps: mode.stepsAfter?.(answered) ?? answered.steps,
+  }
+  stop()
+  setState({ active: { ...active, run }, sound: 'idle' })
+  void saveAnswer(run, cursor, async (tx) => mode.onAnswer?.(tx, run))
+}
+
+function unanswered(): ActiveRun | undefined {
+  const { active } = getState()
+  return active?.run.answers.length === active?.cursor ? active : undefined
+}
+
+/** Answers the step on screen, once: typed text, an option's id, or '' for "I don't know". */
+export function submit(given: string): void {
+  const active = unanswered()
+  const step = active?.run.steps[active.cursor]
+  const item = step && active.find(step.itemId)
+  if (!item) return
+  const verdict = judgeReply(item, { format: step.format, given })
+  record(active, answerOf(given, verdict, Date.now()))
+}
+
+/** Moves past a step without scoring it: it was taught, or its sound failed. */
+export function pass(): void {
+  const active = unanswered()
+  if (!active) return
+  record(active, { given: '', outcome: 'passed', at: Date.now() })
+  advance()
+}
+
+/** Goes on from an answered step, to the next one or to the end. */
+export function advance(): void {
+  const { active } = getState()
+  if (!active || active.run.answers.length <= active.cursor) return
+  const cursor = active.cursor + 1
+  if (cursor >= active.run.steps.length) return endRun()
+  setState({ active: { ...active, cursor }, sound: 'idle' })
+  void speak()
+}
+
+/** Applies to the next play, and leaves the question as it is. */
+export function changeSpeed(speed: number): void {
+  const { active } = getState()
+  if (!active) return
+  const run = { ...active.run, speed }
+  setState({ active: { ...active, run } })
+  void saveOpenRun(run)
+}
+
+function finish({ run, find, mode }: ActiveRun): void {
+  const now = Date.now()
+  const finished = { run, find }
+  setState({ finished })
+  void finishRun(run, now, async (tx) => mode.onFinish?.(tx, run, now)).then(
+    (report) => {
+      if (getState().finished === finished)
+        setState({ finished: { ...finished, report } })
+    }
+  )
+}
+
+/** Finishes the run where it stands, and shows its end screen. */
+export function endRun(): void {
+  const { active } = getState()
+  if (!active) return
+  stop()
+  setState({ active: undefined })
+  finish(active)
+  replaceScreen(active.mode.endScreen ?? 'Results')
+}
+
+/** Called when a run's screen goes away. The answers given are already saved. */
+export function leaveRun(runId: string): void {
+  const { active } = getState()
+  if (active?.run.id !== runId) return
+  stop()
+  setState({ active: undefined })
+  const { run, mode } = active
+  if (mode.finishesOnLeave || run.answers.length >= run.steps.length)
+    finish(active)
+}

@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react'
+import { create } from 'zustand'
+import type { RunReport } from '@/features/progress/types'
+import type { Transaction } from '@/services/storage'
+import type { Item, Run, Step } from './types'
+
+/** What sets a mode apart from a plain drill: its rules for scoring and ending. */
+export interface Mode {
+  /** The screen that asks the questions; Quiz unless given. */
+  screen?: 'Announcement'
+  /** The run's steps once its latest answer is in. They must be of loaded kinds. */
+  stepsAfter?: (run: Run) => Step[]
+  /** Written atomically with the run's latest answer. */
+  onAnswer?: (tx: Transaction, run: Run) => Promise<void>
+  /** Written atomically with the end of the run. */
+  onFinish?: (tx: Transaction, run: Run, now: number) => Promise<void>
+  /** Leaving finishes the run, instead of leaving it open. */
+  finishesOnLeave?: boolean
+  /** The screen after the last question; Results unless given. */
+  endScreen?: 'ChallengeResult'
+  /** Takes the place of the progress bar. */
+  Status?: ComponentType<{ run: Run }>
+  /** Takes the place of Next under a wrong answer. */
+  AfterMiss?: ComponentType<{ run: Run }>
+}
+
+export interface LoadedRun {
+  run: Run
+  find: (id: string) => Item | undefined
+}
+
+export interface ActiveRun extends LoadedRun {
+  mode: Mode
+  /** The step on screen. It is answered once `run.answers` reaches it. */
+  cursor: number
+}
+
+interface RunState {
+  active?: ActiveRun
+  /** The run that ended last; its report arrives once it is saved. */
+  finished?: LoadedRun & { report?: RunReport }
+  /** The state of the question's own sound. */
+  sound: 'idle' | 'playing' | 'failed'
+}
+
+export const useRun = create<RunState>(() => ({ sound: 'idle' }))

@@ -1,0 +1,136 @@
+import X from 'lucide-react-native/icons/x'
+import { type ReactElement, useEffect, useMemo, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type ScrollView, StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { TapGuard } from '@/components/TapGuard'
+import { CorrectionCard } from '@/features/correction/components/CorrectionCard'
+import {
+  AnswerField,
+  type AnswerFieldHandle,
+} from '@/features/drills/components/AnswerField'
+import { OptionList } from '@/features/drills/components/OptionList'
+import { QuestionPlayer } from '@/features/drills/components/QuestionPlayer'
+import { submit } from '@/features/drills/engine'
+import { useActiveRun } from '@/features/drills/hooks/useActiveRun'
+import type { Answer } from '@/features/drills/types'
+import { buildQuestion } from '@/features/drills/utils/buildQuestion'
+import type { RouteProps } from '@/navigation/types'
+import { Lesson } from './quiz/components/Lesson'
+import { Prompt } from './quiz/components/Prompt'
+import { QuizActions } from './quiz/components/QuizActions'
+import { Retype } from './quiz/components/Retype'
+import { RunProgress } from './quiz/components/RunProgress'
+
+export default function QuizScreen({
+  navigation,
+}: RouteProps<'Quiz'>): ReactElement | null {
+  const { t } = useTranslation()
+  const active = useActiveRun()
+  const field = useRef<AnswerFieldHandle>(null)
+  const scroller = useRef<ScrollView>(null)
+
+  const find = active?.find
+  const step = active?.run.steps[active.cursor]
+  const question = useMemo(() => {
+    const item = step && find?.(step.itemId)
+    return item && buildQuestion(item, step)
+  }, [step, find])
+
+  const recorded: Answer | undefined = active?.run.answers[active.cursor]
+  const answer = recorded?.outcome === 'passed' ? undefined : recorded
+  const phase = `${active?.cursor} ${answer?.outcome}`
+  useEffect(
+    () => scroller.current?.scrollTo({ y: 0, animated: false }),
+    [phase]
+  )
+
+  if (!active || !step || !question) return null
+  const { run, mode, cursor } = active
+  const { item, format } = question
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      leading={
+        <Button
+          iconOnly
+          look="plain"
+          icon={X}
+          label={t('quiz.leave')}
+          onPress={navigation.goBack}
+        />
+      }
+      title={
+        mode.Status ? (
+          <mode.Status run={run} />
+        ) : (
+          <RunProgress run={run} cursor={cursor} />
+        )
+      }
+      footer={
+        <TapGuard phase={phase}>
+          <QuizActions
+            active={active}
+            answer={answer}
+            onSubmitTyped={() => field.current?.submit()}
+          />
+        </TapGuard>
+      }
+    >
+      <View key={cursor} style={styles.step}>
+        {step.role === 'teach' ? (
+          <>
+            <Lesson item={item} />
+            <QuestionPlayer compact speed={run.speed} />
+          </>
+        ) : (
+          <>
+            {answer ? (
+              <CorrectionCard
+                live
+                item={item}
+                reply={{ format, given: answer.given }}
+                rate={run.speed}
+              />
+            ) : (
+              <Prompt
+                question={question}
+                speed={run.speed}
+                isRepeat={step.role === 'repeat'}
+              />
+            )}
+            {format !== 'type' && (
+              <TapGuard phase={phase} style={styles.options}>
+                <OptionList
+                  question={question}
+                  rate={run.speed}
+                  given={answer?.given}
+                  onChoose={submit}
+                />
+              </TapGuard>
+            )}
+            {format === 'type' && !answer && (
+              <AnswerField
+                ref={field}
+                startOpen
+                item={item}
+                label={t('quiz.answer')}
+                onSubmit={submit}
+              />
+            )}
+            {format === 'type' && answer?.outcome === 'wrong' && (
+              <Retype item={item} />
+            )}
+          </>
+        )}
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, gap: 12 },
+  options: { marginTop: 'auto' },
+})

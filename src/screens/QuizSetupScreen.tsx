@@ -1,0 +1,67 @@
+import { type ReactElement, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Choices } from '@/components/Choices'
+import { Label } from '@/components/Label'
+import { Screen } from '@/components/Screen'
+import { startDrill } from '@/features/drills/startDrill'
+import { type Format, formats } from '@/features/drills/types'
+import { lazyScreens } from '@/navigation/lazyScreens'
+import type { RouteProps } from '@/navigation/types'
+import { type SessionLength, sessionLengths } from '@/types/settings'
+import { TopicChoices } from './quiz/components/TopicChoices'
+
+export default function QuizSetupScreen({
+  route,
+}: RouteProps<'QuizSetup'>): ReactElement {
+  const { t } = useTranslation()
+  const [topic, setTopic] = useState(route.params.topic)
+  const [format, setFormat] = useState<Format>('choose')
+  const [count, setCount] = useState<SessionLength>(10)
+  useEffect(() => void lazyScreens.Quiz.preload(), [])
+
+  return (
+    <Screen
+      title={route.params.title}
+      footer={
+        <Button
+          label={t('common.start')}
+          onPress={() => void startDrill(topic, format, count)}
+        />
+      }
+    >
+      <View style={styles.form}>
+        <TopicChoices topic={topic} onChange={setTopic} />
+        <View style={styles.format}>
+          <Choices
+            label={t('setup.format')}
+            choices={formats.map((value) => ({
+              value,
+              label: t(`setup.formats.${value}`),
+            }))}
+            selected={format}
+            onSelect={setFormat}
+          />
+          <Label variant="note" tone="inkSoft">
+            {t(`setup.formatHints.${format}`)}
+          </Label>
+        </View>
+        <Choices
+          label={t('setup.count')}
+          choices={sessionLengths.map((value) => ({
+            value,
+            label: String(value),
+          }))}
+          selected={count}
+          onSelect={setCount}
+        />
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 20, paddingTop: 4 },
+  format: { gap: 8 },
+})

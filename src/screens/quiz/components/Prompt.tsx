@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Label } from '@/components/Label'
+import { Meaning } from '@/components/Meaning'
+import { QuestionPlayer } from '@/features/drills/components/QuestionPlayer'
+import type { Question } from '@/features/drills/types'
+
+/** Below this height the large play button would push the options off the screen. */
+const ROOMY_HEIGHT = 700
+
+type PromptProps = { question: Question; speed: number; isRepeat: boolean }
+
+/** What is asked, with the player. Nothing here gives the answer away. */
+export function Prompt({
+  question,
+  speed,
+  isRepeat,
+}: PromptProps): ReactElement {
+  const { t } = useTranslation()
+  const { height, fontScale } = useWindowDimensions()
+  const { item, format } = question
+  const asks = item.example && format === 'respond' ? 'kanaInWord' : format
+  return (
+    <View style={[styles.prompt, format !== 'type' && styles.centered]}>
+      {isRepeat && (
+        <Label variant="note" bold center tone="accentInk">
+          {t('quiz.repeat')}
+        </Label>
+      )}
+      {item.scene ? (
+        <Meaning
+          role="heading"
+          variant="section"
+          center
+          of={item.scene.prompt}
+        />
+      ) : (
+        <Label role="heading" variant="section" center>
+          {t(`quiz.ask.${asks}`)}
+        </Label>
+      )}
+      <QuestionPlayer
+        speed={speed}
+        compact={format === 'type' || height / fontScale < ROOMY_HEIGHT}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: 12 },
+  centered: { flexGrow: 1, justifyContent: 'center', gap: 16 },
+})

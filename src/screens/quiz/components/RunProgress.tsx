@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Label } from '@/components/Label'
+import { ProgressBar } from '@/components/ProgressBar'
+import type { Run } from '@/features/drills/types'
+import { questionCount } from '@/features/drills/utils/runRules'
+
+type RunProgressProps = { run: Run; cursor: number }
+
+export function RunProgress({ run, cursor }: RunProgressProps): ReactElement {
+  const { t } = useTranslation()
+  const { steps, answers } = run
+  const position = Math.max(1, questionCount(steps, cursor + 1))
+  return (
+    <>
+      <ProgressBar
+        label={t('quiz.progress')}
+        value={answers.length}
+        max={steps.length}
+      />
+      <Label variant="note" tone="inkSoft" testID="position">
+        {`${position} / ${questionCount(steps)}`}
+      </Label>
+    </>
+  )
+}
