@@ -1,0 +1,103 @@
+import Check from 'lucide-react-native/icons/check'
+import Flame from 'lucide-react-native/icons/flame'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { Label } from '@/components/Label'
+import { themed } from '@/components/theme'
+import { useProgress } from '@/features/progress/progressStore'
+import { shownStreak } from '@/features/progress/utils/streak'
+import { shiftDay } from '@/utils/days'
+import { useToday } from '@/utils/useToday'
+
+const weekdays = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const
+
+type StreakCardProps = {
+  /** The streak before the session that has just ended. */
+  before?: number
+}
+
+/** The streak, over this week's seven days. */
+export function StreakCard({ before }: StreakCardProps): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const today = useToday()
+  const streak = useProgress((progress) => shownStreak(progress.streak, today))
+  const activeDays = useProgress((progress) => progress.recentDays)
+  const sunday = shiftDay(today, -new Date(today).getUTCDay())
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Icon of={Flame} tone={streak > 0 ? 'caution' : 'inkSoft'} />
+        <Label bold style={styles.title}>
+          {t('home.streak', { n: streak })}
+        </Label>
+        {before !== undefined && before < streak && (
+          <Label
+            bold
+            tone="right"
+            testID="streak-advance"
+          >{`${before} → ${streak}`}</Label>
+        )}
+      </View>
+      <View style={styles.week}>
+        {weekdays.map((weekday, index) => {
+          const day = shiftDay(sunday, index)
+          const done = activeDays.includes(day)
+          const name = t(`weekday.${weekday}`)
+          return (
+            <View
+              key={weekday}
+              accessible
+              role="img"
+              aria-label={t(done ? 'home.dayDone' : 'home.dayOpen', {
+                day: name,
+              })}
+              style={styles.day}
+            >
+              <View
+                style={[
+                  styles.dot,
+                  day === today && styles.today,
+                  done && styles.done,
+                ]}
+              >
+                {done && <Icon of={Check} tone="onAccent" size={16} />}
+              </View>
+              <Label
+                variant="note"
+                bold={day === today}
+                tone={day === today ? 'accentInk' : 'inkSoft'}
+                maxFontSizeMultiplier={1.2}
+              >
+                {name}
+              </Label>
+            </View>
+          )
+        })}
+      </View>
+    </Card>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    title: { flex: 1 },
+    week: { flexDirection: 'row' },
+    day: { flex: 1, alignItems: 'center', gap: 4 },
+    dot: {
+      width: 28,
+      height: 28,
+      borderRadius: 14,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: palette.panelPressed,
+    },
+    today: { borderWidth: 2, borderColor: palette.accentInk },
+    done: { borderWidth: 0, backgroundColor: palette.accent },
+  })
+)

@@ -1,0 +1,46 @@
+import { clipsOf, newRun, startRun } from '@/features/drills/engine'
+import type { Mode } from '@/features/drills/runStore'
+import type { Run, Step } from '@/features/drills/types'
+import { findDrillItem } from '@/features/drills/utils/findDrillItem'
+import { useProgress } from '@/features/progress/progressStore'
+import { practiceSlot } from '@/features/progress/records'
+import { lazyScreens } from '@/navigation/lazyScreens'
+import { prepare } from '@/services/audio'
+import { withRepeat } from './utils/withRepeat'
+
+const practiceMode: Mode = {
+  stepsAfter: ({ steps, answers }) => {
+    const last = answers.length - 1
+    return answers[last].outcome === 'wrong' ? withRepeat(steps, last) : steps
+  },
+}
+
+function openRun(): Run | undefined {
+  return useProgress.getState().openPractice
+}
+
+/** Resumes the open session if there is one, or else starts on these steps. */
+export function startPractice(steps: Step[]): Promise<void> {
+  const run =
+    openRun() ??
+    newRun({
+      mode: 'practice',
+      category: 'mixed',
+      tier: 1,
+      format: 'mixed',
+      steps,
+      slot: practiceSlot,
+    })
+  return startRun(run, practiceMode)
+}
+
+/** Gets the quiz and its first sound ready while Home waits for the tap. */
+export async function preparePractice(steps: Step[]): Promise<void> {
+  const open = openRun()
+  const clips = clipsOf(
+    open ? open.steps[open.answers.length] : steps[0],
+    findDrillItem
+  )
+  if (clips) prepare(clips)
+  await lazyScreens.Quiz.preload()
+}

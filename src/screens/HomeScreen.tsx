@@ -1,0 +1,58 @@
+import Menu from 'lucide-react-native/icons/menu'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { ChallengesTile } from '@/features/challenges/components/ChallengesTile'
+import { StreakCard } from '@/features/practice/components/StreakCard'
+import { AdSpace } from '@/features/store/components/AdSpace'
+import { displayName } from '../../app.json'
+import { Drawer } from './home/components/Drawer'
+import { PracticeCard } from './home/components/PracticeCard'
+import { Tiles } from './home/components/Tiles'
+import { WordOfTheDay } from './home/components/WordOfTheDay'
+
+// Made once, so that opening the drawer does not draw them again.
+const sections = (
+  <>
+    <PracticeCard />
+    <StreakCard />
+    <WordOfTheDay />
+    <Tiles />
+    <ChallengesTile />
+    <AdSpace />
+  </>
+)
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation()
+  const [isDrawerOpen, setDrawerOpen] = useState(false)
+  return (
+    <>
+      <View
+        aria-hidden={isDrawerOpen}
+        {...{ inert: isDrawerOpen }}
+        style={styles.page}
+      >
+        <Screen
+          title={displayName}
+          leading={
+            <Button
+              iconOnly
+              look="plain"
+              icon={Menu}
+              label={t('menu.open')}
+              onPress={() => setDrawerOpen(true)}
+            />
+          }
+        >
+          {sections}
+        </Screen>
+      </View>
+      {isDrawerOpen && <Drawer onClose={() => setDrawerOpen(false)} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } })

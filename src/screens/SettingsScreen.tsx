@@ -1,0 +1,159 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Card } from '@/components/Card'
+import { type Choice, Choices } from '@/components/Choices'
+import { Label } from '@/components/Label'
+import { Screen } from '@/components/Screen'
+import { SpeedDial } from '@/features/drills/components/SpeedDial'
+import { categories, type Category } from '@/features/drills/types'
+import { changeSettings, useSettings } from '@/features/settings/settingsStore'
+import type { Language } from '@/types/language'
+import {
+  sessionLengths,
+  type Settings,
+  startingPoints,
+  themes,
+} from '@/types/settings'
+import { About } from './settings/components/About'
+import { ResetProgress } from './settings/components/ResetProgress'
+
+const languageChoices: Choice<Language>[] = [
+  { value: 'en', language: 'en', label: 'English' },
+  { value: 'ja', language: 'ja', label: '日本語' },
+  { value: 'ko', language: 'ko', label: '한국어' },
+  { value: 'zh_Hant', language: 'zh_Hant', label: '繁體中文' },
+]
+
+export default function SettingsScreen(): ReactElement {
+  const { t } = useTranslation()
+  const defaultSpeed = useSettings((settings) => settings.defaultSpeed)
+  const included = useSettings((settings) => settings.practiceCategories)
+  const onOrOff = [
+    { value: true, label: t('common.on') },
+    { value: false, label: t('common.off') },
+  ]
+
+  function toggle(toggled: Category): void {
+    const practiceCategories = categories.filter(
+      (each) => included.includes(each) !== (each === toggled)
+    )
+    void changeSettings({ practiceCategories })
+  }
+
+  return (
+    <Screen title={t('menu.settings')}>
+      <Section title={t('settings.display')}>
+        <Setting
+          name="uiLanguage"
+          label={t('settings.uiLanguage')}
+          choices={[
+            { value: 'auto', label: t('settings.deviceLanguage') },
+            ...languageChoices,
+          ]}
+        />
+        <Setting
+          name="meaningLanguage"
+          label={t('settings.meaningLanguage')}
+          choices={[
+            { value: 'auto', label: t('settings.interfaceLanguage') },
+            ...languageChoices,
+          ]}
+        />
+        <Setting
+          name="theme"
+          label={t('settings.theme')}
+          choices={themes.map((value) => ({
+            value,
+            label: t(`settings.themes.${value}`),
+          }))}
+        />
+        <Setting
+          name="showRomaji"
+          label={t('settings.romaji')}
+          choices={onOrOff}
+        />
+      </Section>
+      <Section title={t('settings.practice')}>
+        <Setting
+          name="practiceLength"
+          label={t('settings.length')}
+          choices={sessionLengths.map((value) => ({
+            value,
+            label: String(value),
+          }))}
+        />
+        <Choices
+          label={t('settings.categories')}
+          choices={categories.map((value) => ({
+            value,
+            label: t(`category.${value}`),
+          }))}
+          selected={included}
+          onSelect={toggle}
+        />
+        <Setting
+          name="startingPoint"
+          label={t('practice.startingPoint')}
+          choices={startingPoints.map((value) => ({
+            value,
+            label: t(`practice.from.${value}`),
+          }))}
+        />
+      </Section>
+      <Section title={t('settings.sound')}>
+        <SpeedDial
+          label={t('settings.defaultSpeed')}
+          selected={defaultSpeed}
+          onSelect={(speed) => void changeSettings({ defaultSpeed: speed })}
+        />
+        <Setting
+          name="soundEffects"
+          label={t('settings.soundEffects')}
+          choices={onOrOff}
+        />
+      </Section>
+      <Section title={t('about.title')}>
+        <About />
+      </Section>
+      <ResetProgress />
+    </Screen>
+  )
+}
+
+type SectionProps = { title: string; children: ReactNode }
+
+function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <>
+      <Label role="heading" variant="note" bold tone="inkSoft">
+        {title}
+      </Label>
+      <Card style={styles.section}>{children}</Card>
+    </>
+  )
+}
+
+type SingleChoice = Exclude<keyof Settings, 'practiceCategories' | 'installId'>
+
+type SettingProps<Name extends SingleChoice> = {
+  name: Name
+  label: string
+  choices: Choice<Settings[Name]>[]
+}
+
+function Setting<Name extends SingleChoice>({
+  name,
+  ...props
+}: SettingProps<Name>): ReactElement {
+  const selected = useSettings((settings) => settings[name])
+  return (
+    <Choices
+      {...props}
+      selected={selected}
+      onSelect={(value) => void changeSettings({ [name]: value })}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ section: { padding: 12, gap: 16 } })

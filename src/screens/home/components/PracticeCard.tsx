@@ -1,0 +1,138 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import Headphones from 'lucide-react-native/icons/headphones'
+import Play from 'lucide-react-native/icons/play'
+import { type ReactElement, useEffect, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Choices } from '@/components/Choices'
+import { Icon } from '@/components/Icon'
+import { Label } from '@/components/Label'
+import { ProgressBar } from '@/components/ProgressBar'
+import { themed } from '@/components/theme'
+import type { Run } from '@/features/drills/types'
+import { questionCount } from '@/features/drills/utils/runRules'
+import { SessionContents } from '@/features/practice/components/SessionContents'
+import { useSessionInput } from '@/features/practice/hooks/useSessionInput'
+import { composeSession } from '@/features/practice/utils/composeSession'
+import { useProgress } from '@/features/progress/progressStore'
+import { changeSettings } from '@/features/settings/settingsStore'
+import { startingPoints } from '@/types/settings'
+import { useShortcuts } from '@/utils/useShortcuts'
+import { useToday } from '@/utils/useToday'
+import { useWhileFocused } from '@/utils/useWhileFocused'
+
+// The quiz engine is not needed to draw Home, so it loads just after.
+const loadPractice = () => import('@/features/practice/startPractice')
+
+export function PracticeCard(): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const today = useToday()
+  const input = useSessionInput()
+  const plan = useMemo(() => composeSession(input), [input])
+  const open = useWhileFocused(useProgress, (progress) => progress.openPractice)
+  const lastDay = useProgress((progress) => progress.lastPracticeDay)
+  const isDone = !open && lastDay === today
+
+  useEffect(() => {
+    void loadPractice().then(({ preparePractice }) =>
+      preparePractice(plan.steps)
+    )
+  }, [plan, open])
+  const start = (): void =>
+    void loadPractice().then(({ startPractice }) => startPractice(plan.steps))
+  useShortcuts({ Enter: start })
+
+  const length = t('practice.length', {
+    n: questionCount(plan.steps),
+    minutes: plan.minutes,
+  })
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Label role="heading" variant="title">
+            {t(isDone ? 'practice.done' : 'practice.title')}
+          </Label>
+          {!open && (
+            <Label tone="inkSoft">
+              {isDone ? t('practice.doneHint') : length}
+            </Label>
+          )}
+        </View>
+        <Icon
+          of={isDone ? CircleCheck : Headphones}
+          tone={isDone ? 'right' : 'accentInk'}
+          size={30}
+        />
+      </View>
+      {open && <OpenSession run={open} />}
+      {!open && !isDone && (
+        <>
+          <SessionContents counts={plan.counts} />
+          <Label variant="note" tone="inkSoft">
+            {plan.categories
+              .map((category) => t(`category.${category}`))
+              .join(' · ')}
+          </Label>
+        </>
+      )}
+      <Button
+        look={isDone ? 'soft' : 'primary'}
+        icon={isDone ? undefined : Play}
+        label={t(
+          open
+            ? 'practice.resume'
+            : isDone
+              ? 'practice.oneMore'
+              : 'common.start'
+        )}
+        onPress={start}
+      />
+      {!open && !lastDay && (
+        <Choices
+          label={t('practice.startingPoint')}
+          choices={startingPoints.map((value) => ({
+            value,
+            label: t(`practice.from.${value}`),
+          }))}
+          selected={input.startingPoint}
+          onSelect={(startingPoint) => void changeSettings({ startingPoint })}
+        />
+      )}
+    </Card>
+  )
+}
+
+type OpenSessionProps = { run: Run }
+
+function OpenSession({
+  run: { steps, answers },
+}: OpenSessionProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Label tone="inkSoft">
+        {t('practice.resumeAt', {
+          done: questionCount(steps, answers.length),
+          total: questionCount(steps),
+        })}
+      </Label>
+      <ProgressBar
+        label={t('quiz.progress')}
+        value={answers.length}
+        max={steps.length}
+      />
+    </>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    card: { backgroundColor: palette.panel },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    titles: { flex: 1 },
+  })
+)

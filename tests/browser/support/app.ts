@@ -1,0 +1,60 @@
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core'
+import { afterAll, expect, inject, onTestFinished } from 'vitest'
+import { launchChromium } from './chromium'
+import { logPlays, storeEntries } from './page'
+
+let browser: Promise<Browser> | undefined
+afterAll(async () => (await browser)?.close())
+
+type AppOptions = BrowserContextOptions & {
+  /** The clock starts here and runs on; move it with `page.clock.setSystemTime`. */
+  now?: string | number
+  /** Stored entries to start from. */
+  stored?: Record<string, string>
+  /** The test expects errors on the page, as a missing clip raises. */
+  allowErrors?: boolean
+}
+
+/**
+ * Opens Home on a fresh install. The test fails if the page throws, or if any
+ * request leaves the app's own origin.
+ */
+export async function openApp({
+  now,
+  stored,
+  allowErrors,
+  ...options
+}: AppOptions = {}): Promise<Page> {
+  const url = inject('appUrl')
+  const context = await (
+    await (browser ??= launchChromium())
+  ).newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    ...options,
+  })
+  const faults: string[] = []
+  context.on(
+    'weberror',
+    (error) => allowErrors || faults.push(String(error.error().stack))
+  )
+  context.on('request', (request) => {
+    const { origin, protocol } = new URL(request.url())
+    if (protocol !== 'data:' && origin !== new URL(url).origin)
+      faults.push(request.url())
+  })
+  onTestFinished(async () => {
+    await context.close()
+    expect(faults).toEqual([])
+  })
+
+  context.setDefaultTimeout(20_000)
+  await logPlays(context)
+  if (now !== undefined) await context.clock.setSystemTime(now)
+  const page = await context.newPage()
+  if (stored) await storeEntries(page, url, stored)
+  await page.goto(url)
+  await page.getByTestId('word-of-the-day').waitFor()
+  return page
+}

@@ -1,0 +1,77 @@
+import type { BrowserContext, Locator, Page } from 'playwright-core'
+
+export type Play = { clips: string[]; rate: number }
+
+declare global {
+  interface Window {
+    plays: Play[]
+  }
+}
+
+/** Notes each sound that really starts, in `window.plays`. */
+export async function logPlays(context: BrowserContext): Promise<void> {
+  await context.addInitScript(`
+    window.plays = []
+    document.addEventListener('playing', ({ target }) => {
+      const name = target.currentSrc.split('#')[1] ?? target.currentSrc.match(/([^/]+)\\.mp3/)[1]
+      window.plays.push({ clips: name.split('+'), rate: target.playbackRate })
+    }, true)`)
+}
+
+const effects = ['right', 'wrong', 'revive', 'finish']
+
+/** Runs `action`, and gives the next `count` utterances that the voice starts. */
+export async function hear(
+  page: Page,
+  action: () => Promise<unknown>,
+  count = 1
+): Promise<Play[]> {
+  await page.evaluate('window.plays = []')
+  await action()
+  const spoken = `window.plays.filter((play) => !${JSON.stringify(effects)}.includes(play.clips[0]))`
+  await page.waitForFunction(`${spoken}.length >= ${count}`)
+  return page.evaluate(`${spoken}.slice(0, ${count})`)
+}
+
+/** Puts entries in the app's database, before the app is opened. */
+export async function storeEntries(
+  page: Page,
+  appUrl: string,
+  entries: Record<string, string>
+): Promise<void> {
+  await page.goto(`${appUrl}fonts/OFL.txt`)
+  await page.evaluate(`new Promise((done, fail) => {
+    const opening = indexedDB.open('miminare', 1)
+    opening.onupgradeneeded = () => opening.result.createObjectStore('entries')
+    opening.onsuccess = () => {
+      const tx = opening.result.transaction('entries', 'readwrite')
+      for (const [key, value] of ${JSON.stringify(Object.entries(entries))}) tx.objectStore('entries').put(value, key)
+      tx.oncomplete = () => done(opening.result.close())
+      tx.onerror = () => fail(tx.error)
+    }
+  })`)
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true })
+}
+
+/** Text on the screen in front; the screens under it stay in the page, hidden. */
+export function text(page: Page, wanted: string | RegExp): Locator {
+  return page.getByText(wanted, { exact: true }).filter({ visible: true })
+}
+
+export async function choose(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names)
+    await page.getByRole('radio', { name, exact: true }).click()
+}
+
+export async function openFromMenu(page: Page, name: string): Promise<void> {
+  await button(page, 'Menu').click()
+  await button(page, name).click()
+}
+
+export async function typeAnswer(page: Page, typed: string): Promise<void> {
+  await page.getByRole('textbox').fill(typed)
+  await button(page, 'Submit').click()
+}
