@@ -14,6 +14,7 @@ import { OptionList } from '@/features/drills/components/OptionList'
 import { QuestionPlayer } from '@/features/drills/components/QuestionPlayer'
 import { submit } from '@/features/drills/engine'
 import { useActiveRun } from '@/features/drills/hooks/useActiveRun'
+import { useRun } from '@/features/drills/runStore'
 import type { Answer } from '@/features/drills/types'
 import { buildQuestion } from '@/features/drills/utils/buildQuestion'
 import type { RouteProps } from '@/navigation/types'
@@ -28,6 +29,7 @@ export default function QuizScreen({
 }: RouteProps<'Quiz'>): ReactElement | null {
   const { t } = useTranslation()
   const active = useActiveRun()
+  const soundFailed = useRun((state) => state.sound === 'failed')
   const field = useRef<AnswerFieldHandle>(null)
   const scroller = useRef<ScrollView>(null)
 
@@ -49,6 +51,8 @@ export default function QuizScreen({
   if (!active || !step || !question) return null
   const { run, mode, cursor } = active
   const { item, format } = question
+  // A question that could not be heard cannot be answered, so it is never scored.
+  const unheard = soundFailed && !answer
 
   return (
     <Screen
@@ -74,6 +78,7 @@ export default function QuizScreen({
           <QuizActions
             active={active}
             answer={answer}
+            unheard={unheard}
             onSubmitTyped={() => field.current?.submit()}
           />
         </TapGuard>
@@ -101,7 +106,7 @@ export default function QuizScreen({
                 isRepeat={step.role === 'repeat'}
               />
             )}
-            {format !== 'type' && (
+            {format !== 'type' && !unheard && (
               <TapGuard phase={phase} style={styles.options}>
                 <OptionList
                   question={question}
@@ -112,13 +117,15 @@ export default function QuizScreen({
               </TapGuard>
             )}
             {format === 'type' && !answer && (
-              <AnswerField
-                ref={field}
-                startOpen
-                item={item}
-                label={t('quiz.answer')}
-                onSubmit={submit}
-              />
+              <View style={unheard && styles.hidden}>
+                <AnswerField
+                  ref={field}
+                  startOpen
+                  item={item}
+                  label={t('quiz.answer')}
+                  onSubmit={submit}
+                />
+              </View>
             )}
             {format === 'type' && answer?.outcome === 'wrong' && (
               <Retype item={item} />
@@ -132,5 +139,6 @@ export default function QuizScreen({
 
 const styles = StyleSheet.create({
   step: { flexGrow: 1, gap: 12 },
+  hidden: { display: 'none' },
   options: { marginTop: 'auto' },
 })

@@ -7,14 +7,10 @@ import { Label } from '@/components/Label'
 import { Screen } from '@/components/Screen'
 import { SpeedDial } from '@/features/drills/components/SpeedDial'
 import { categories, type Category } from '@/features/drills/types'
+import { StartingPointChoices } from '@/features/practice/components/StartingPointChoices'
 import { changeSettings, useSettings } from '@/features/settings/settingsStore'
 import type { Language } from '@/types/language'
-import {
-  sessionLengths,
-  type Settings,
-  startingPoints,
-  themes,
-} from '@/types/settings'
+import { sessionLengths, type Settings, themes } from '@/types/settings'
 import { About } from './settings/components/About'
 import { ResetProgress } from './settings/components/ResetProgress'
 
@@ -92,14 +88,7 @@ export default function SettingsScreen(): ReactElement {
           selected={included}
           onSelect={toggle}
         />
-        <Setting
-          name="startingPoint"
-          label={t('practice.startingPoint')}
-          choices={startingPoints.map((value) => ({
-            value,
-            label: t(`practice.from.${value}`),
-          }))}
-        />
+        <StartingPointChoices />
       </Section>
       <Section title={t('settings.sound')}>
         <SpeedDial

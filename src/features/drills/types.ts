@@ -113,7 +113,7 @@ export interface Step {
   format: Format
   /** Draws and orders the options. */
   seed: number
-  /** Items that this learner has taken this one for. */
+  /** Items that this learner has taken, or might take, this one for. */
   mixups: string[]
   /** "teach" is heard and shown, not asked; "repeat" is asked but not scored. */
   role: 'scored' | 'teach' | 'repeat'

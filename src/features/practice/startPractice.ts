@@ -2,7 +2,6 @@ import { clipsOf, newRun, startRun } from '@/features/drills/engine'
 import type { Mode } from '@/features/drills/runStore'
 import type { Run, Step } from '@/features/drills/types'
 import { findDrillItem } from '@/features/drills/utils/findDrillItem'
-import { useProgress } from '@/features/progress/progressStore'
 import { practiceSlot } from '@/features/progress/records'
 import { lazyScreens } from '@/navigation/lazyScreens'
 import { prepare } from '@/services/audio'
@@ -15,14 +14,10 @@ const practiceMode: Mode = {
   },
 }
 
-function openRun(): Run | undefined {
-  return useProgress.getState().openPractice
-}
-
 /** Resumes the open session if there is one, or else starts on these steps. */
-export function startPractice(steps: Step[]): Promise<void> {
+export function startPractice(steps: Step[], open?: Run): Promise<void> {
   const run =
-    openRun() ??
+    open ??
     newRun({
       mode: 'practice',
       category: 'mixed',
@@ -35,8 +30,10 @@ export function startPractice(steps: Step[]): Promise<void> {
 }
 
 /** Gets the quiz and its first sound ready while Home waits for the tap. */
-export async function preparePractice(steps: Step[]): Promise<void> {
-  const open = openRun()
+export async function preparePractice(
+  steps: Step[],
+  open?: Run
+): Promise<void> {
   const clips = clipsOf(
     open ? open.steps[open.answers.length] : steps[0],
     findDrillItem

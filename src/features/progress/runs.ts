@@ -30,6 +30,11 @@ export function loadOpenRun(slot: string): Promise<Run | undefined> {
   return readRecord(openRunRecord(slot))
 }
 
+/** Gives up the run in a slot. Its answers stay saved. */
+export function dropOpenRun(slot: string): Promise<void> {
+  return transact(async (tx) => tx.remove(openRunRecord(slot)))
+}
+
 async function freeSlot(tx: Transaction, { id, slot }: Run): Promise<void> {
   if (!slot) return
   const record = openRunRecord(slot)

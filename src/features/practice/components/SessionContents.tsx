@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Label } from '@/components/Label'
@@ -7,10 +7,11 @@ import type { SessionCounts } from '../utils/composeSession'
 
 const parts = ['misses', 'reviews', 'fresh'] as const
 
-type SessionContentsProps = { counts: SessionCounts }
+type SessionContentsProps = { counts: SessionCounts; children?: ReactNode }
 
 export function SessionContents({
   counts,
+  children,
 }: SessionContentsProps): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
@@ -29,13 +30,19 @@ export function SessionContents({
             {t(`practice.${part}`, { n: counts[part] })}
           </Label>
         ))}
+      {children}
     </View>
   )
 }
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: 6,
+    },
     chip: {
       paddingHorizontal: 10,
       paddingVertical: 5,

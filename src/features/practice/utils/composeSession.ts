@@ -46,13 +46,23 @@ export function composeSession(given: SessionInput): SessionPlan {
       (role === 'teach' ? SECONDS_TO_READ : SECONDS_TO_ANSWER),
     0
   )
+  // Things taught together stand among each other's options. Otherwise the one
+  // option that a beginner has seen before would be the answer.
+  const taught = turns
+    .filter(({ role, unit, itemId }) => role === 'teach' && unit.id === itemId)
+    .map(({ itemId }) => itemId)
+  const mixupsOf = (itemId: string): string[] =>
+    taught.includes(itemId)
+      ? taught.filter((other) => other !== itemId)
+      : (input.recentMisses.find((m) => m.itemId === itemId)?.mixups ?? [])
+
   return {
     steps: turns.map(({ itemId, format, role }) => ({
       itemId,
       format,
       role,
       seed: random.seed(),
-      mixups: input.recentMisses.find((m) => m.itemId === itemId)?.mixups ?? [],
+      mixups: mixupsOf(itemId),
     })),
     counts: {
       misses: count('miss'),

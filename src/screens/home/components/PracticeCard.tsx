@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Choices } from '@/components/Choices'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { ProgressBar } from '@/components/ProgressBar'
@@ -14,11 +13,11 @@ import { themed } from '@/components/theme'
 import type { Run } from '@/features/drills/types'
 import { questionCount } from '@/features/drills/utils/runRules'
 import { SessionContents } from '@/features/practice/components/SessionContents'
+import { StartingPointChoices } from '@/features/practice/components/StartingPointChoices'
 import { useSessionInput } from '@/features/practice/hooks/useSessionInput'
 import { composeSession } from '@/features/practice/utils/composeSession'
+import { resumable } from '@/features/practice/utils/resumable'
 import { useProgress } from '@/features/progress/progressStore'
-import { changeSettings } from '@/features/settings/settingsStore'
-import { startingPoints } from '@/types/settings'
 import { useShortcuts } from '@/utils/useShortcuts'
 import { useToday } from '@/utils/useToday'
 import { useWhileFocused } from '@/utils/useWhileFocused'
@@ -32,17 +31,22 @@ export function PracticeCard(): ReactElement {
   const today = useToday()
   const input = useSessionInput()
   const plan = useMemo(() => composeSession(input), [input])
-  const open = useWhileFocused(useProgress, (progress) => progress.openPractice)
+  const open = resumable(
+    useWhileFocused(useProgress, (progress) => progress.openPractice),
+    today
+  )
   const lastDay = useProgress((progress) => progress.lastPracticeDay)
   const isDone = !open && lastDay === today
 
   useEffect(() => {
     void loadPractice().then(({ preparePractice }) =>
-      preparePractice(plan.steps)
+      preparePractice(plan.steps, open)
     )
   }, [plan, open])
   const start = (): void =>
-    void loadPractice().then(({ startPractice }) => startPractice(plan.steps))
+    void loadPractice().then(({ startPractice }) =>
+      startPractice(plan.steps, open)
+    )
   useShortcuts({ Enter: start })
 
   const length = t('practice.length', {
@@ -70,14 +74,13 @@ export function PracticeCard(): ReactElement {
       </View>
       {open && <OpenSession run={open} />}
       {!open && !isDone && (
-        <>
-          <SessionContents counts={plan.counts} />
+        <SessionContents counts={plan.counts}>
           <Label variant="note" tone="inkSoft">
             {plan.categories
               .map((category) => t(`category.${category}`))
               .join(' · ')}
           </Label>
-        </>
+        </SessionContents>
       )}
       <Button
         look={isDone ? 'soft' : 'primary'}
@@ -91,17 +94,7 @@ export function PracticeCard(): ReactElement {
         )}
         onPress={start}
       />
-      {!open && !lastDay && (
-        <Choices
-          label={t('practice.startingPoint')}
-          choices={startingPoints.map((value) => ({
-            value,
-            label: t(`practice.from.${value}`),
-          }))}
-          selected={input.startingPoint}
-          onSelect={(startingPoint) => void changeSettings({ startingPoint })}
-        />
-      )}
+      {!lastDay && <StartingPointChoices />}
     </Card>
   )
 }

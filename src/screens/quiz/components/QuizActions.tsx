@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { SettledContext } from '@/components/TapGuard'
 import { advance, pass, submit } from '@/features/drills/engine'
-import { type ActiveRun, useRun } from '@/features/drills/runStore'
+import type { ActiveRun } from '@/features/drills/runStore'
 import type { Answer } from '@/features/drills/types'
 import { useShortcuts } from '@/utils/useShortcuts'
 
 type QuizActionsProps = {
   active: ActiveRun
   answer?: Answer
+  unheard: boolean
   onSubmitTyped: () => void
 }
 
@@ -18,10 +19,10 @@ type QuizActionsProps = {
 export function QuizActions({
   active,
   answer,
+  unheard,
   onSubmitTyped,
 }: QuizActionsProps): ReactElement {
   const { t } = useTranslation()
-  const failed = useRun((state) => state.sound === 'failed')
   const { run, mode, cursor } = active
   const { role, format } = run.steps[cursor]
 
@@ -29,7 +30,7 @@ export function QuizActions({
     return <mode.AfterMiss run={run} />
   if (answer) return <GoOn label={t('quiz.next')} onPress={advance} />
   if (role === 'teach') return <GoOn label={t('quiz.gotIt')} onPress={pass} />
-  if (failed) return <GoOn label={t('quiz.skip')} onPress={pass} />
+  if (unheard) return <GoOn label={t('quiz.skip')} onPress={pass} />
   return (
     <View style={styles.row}>
       <Button
