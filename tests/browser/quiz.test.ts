@@ -1,0 +1,187 @@
+import { expect, test } from 'vitest'
+import { openApp } from './support/app'
+import { pickOption, pressAndHear, startDrill } from './support/drills'
+import { itemHeard } from './support/listener'
+import {
+  button,
+  choose,
+  hear,
+  openFromMenu,
+  text,
+  typeAnswer,
+} from './support/page'
+import { storedMiss } from './support/stored'
+
+const position = (page) => page.getByTestId('position').innerText()
+
+test('a typed tier 4 quiz speaks, ends on Results and is still recorded after a reload', async () => {
+  const page = await openApp()
+  let item = await startDrill(page, 'Numbers', '1–10,000', 'Type')
+  const missed = item
+  await typeAnswer(page, 'banana')
+  for (let n = 2; n <= 10; n++) {
+    item = await pressAndHear(page, 'Next')
+    expect(await position(page)).toBe(`${n} / 10`)
+    await typeAnswer(page, n % 2 ? item.reading : item.id.split(':')[1])
+  }
+  await button(page, 'Next').click()
+  await text(page, '9 / 10').waitFor()
+  await text(page, '90%').waitFor()
+
+  expect((await pressAndHear(page, 'Review misses')).id).toBe(missed.id)
+  expect(await position(page)).toBe('1 / 1')
+
+  await page.reload()
+  await text(page, '1-day streak').waitFor()
+  await openFromMenu(page, 'Stats')
+  await text(page, /90%/).waitFor()
+})
+
+test('acceptance 2: さんぜん typed as 3000 is correct', async () => {
+  const page = await openApp({ stored: storedMiss('number:3000', 'type') })
+  await openFromMenu(page, 'Review')
+  const item = await pressAndHear(page, 'Practice these')
+  expect([item.reading, item.tier]).toEqual(['さんぜん', 4])
+  await typeAnswer(page, '3000')
+  await page
+    .getByTestId('correction')
+    .getByText('Correct', { exact: true })
+    .waitFor()
+})
+
+test('acceptance 10: a replay at 0.5× is slower, on the same question', async () => {
+  const page = await openApp()
+  const item = await startDrill(page, 'Numbers', '1–10,000', 'Type')
+  await page.getByRole('textbox').fill('12')
+  await choose(page, '0.5×')
+  const [play] = await hear(page, () => button(page, 'Play again').click())
+  expect([itemHeard(play).id, play.rate]).toEqual([item.id, 0.5])
+  expect(await position(page)).toBe('1 / 10')
+  expect(await page.getByRole('textbox').inputValue()).toBe('12')
+})
+
+test.each(['Clock, 1–12', 'Clock, 0–23', 'Weekday', 'Date', 'Month + day'])(
+  'Time, %s: what is spoken is the right one of four options',
+  async (topic) => {
+    const page = await openApp()
+    const item = await startDrill(page, 'Time', topic)
+    expect(await page.getByTestId('option').count()).toBe(4)
+    await pickOption(page, item)
+    await page
+      .getByTestId('correction')
+      .getByText('Correct', { exact: true })
+      .waitFor()
+  }
+)
+
+test('Respond offers three replies, each playable once answered', async () => {
+  const page = await openApp()
+  const item = await startDrill(page, 'Numbers', '1–1,000', 'Respond')
+  expect(await page.getByTestId('option').count()).toBe(3)
+  await page
+    .getByTestId('option')
+    .getByText(`${item.written}円ですね。`, { exact: true })
+    .click()
+  const [play] = await hear(page, () =>
+    button(page, /^Correct answer: /).click()
+  )
+  expect(itemHeard(play).id).toBe(item.id)
+})
+
+test('a double tap on Submit or Next acts once', async () => {
+  const page = await openApp()
+  await startDrill(page, 'Numbers', 'Type')
+  await page.getByRole('textbox').fill('77')
+  await button(page, 'Submit').dblclick({ delay: 20 })
+  await page.getByTestId('correction').waitFor()
+  expect(await position(page)).toBe('1 / 10')
+
+  await button(page, 'Next').dblclick({ delay: 20, position: { x: 20, y: 20 } })
+  await page.getByRole('textbox').waitFor()
+  expect(await position(page)).toBe('2 / 10')
+})
+
+test('empty, overlong and ambiguous answers get a message and are not scored', async () => {
+  const page = await openApp()
+  await startDrill(page, 'Time', 'Month + day', 'Type')
+  await text(page, /^Month first/).waitFor()
+  for (const [typed, message] of [
+    [' ', /^Enter an answer/],
+    ['1'.repeat(201), /200 characters/],
+    ['111', /two dates/],
+  ]) {
+    await typeAnswer(page, typed)
+    await text(page, message).waitFor()
+  }
+  expect(await page.getByTestId('correction').count()).toBe(0)
+})
+
+test('Enter that confirms an input method’s candidate does not submit', async () => {
+  const page = await openApp()
+  await startDrill(page, 'Numbers', 'Type')
+  const field = page.getByRole('textbox')
+  await field.fill('san')
+  expect(await page.getByTestId('kana-preview').innerText()).toBe('さん')
+  expect(await field.inputValue()).toBe('san')
+  await field.dispatchEvent('keydown', { key: 'Enter', isComposing: true })
+  expect(await page.getByTestId('correction').count()).toBe(0)
+  await field.press('Enter')
+  await page.getByTestId('correction').waitFor()
+})
+
+test('the kana pad spells a voiced, combined kana', async () => {
+  const page = await openApp({
+    stored: storedMiss('katakana:ギョ', 'type'),
+    hasTouch: true,
+    isMobile: true,
+  })
+  await openFromMenu(page, 'Review')
+  await button(page, 'Practice these').click()
+  await page.getByRole('tab', { name: 'カ row' }).click()
+  for (const key of ['カ', 'Delete', 'キ', 'Voicing mark'])
+    await button(page, key).click()
+  await page.getByRole('tab', { name: 'ヤ row' }).click()
+  for (const key of ['ヨ', 'Small kana']) await button(page, key).click()
+  expect(await page.getByRole('textbox').inputValue()).toBe('ギョ')
+  await button(page, 'Submit').click()
+  await page
+    .getByTestId('correction')
+    .getByText('Correct', { exact: true })
+    .waitFor()
+})
+
+test('a clip that fails shows Retry, and its item is skipped unscored', async () => {
+  const page = await openApp({ allowErrors: true })
+  await page.route('**/voice/number-*', (route) => route.abort())
+  await button(page, 'Numbers').click()
+  await button(page, 'Start').click()
+  await button(page, 'Retry').waitFor()
+  expect(await page.getByTestId('option').count()).toBe(0)
+  await button(page, 'Skip, not scored').click()
+  await button(page, 'Retry').waitFor()
+
+  await page.unroute('**/voice/number-*')
+  await pickOption(page, await pressAndHear(page, 'Retry'))
+  for (let n = 3; n <= 10; n++)
+    await pickOption(page, await pressAndHear(page, 'Next'))
+  await button(page, 'Next').click()
+  await text(page, '9 / 9').waitFor()
+  await text(page, /did not play: 1/).waitFor()
+})
+
+test('leaving mid-quiz keeps the answers given, and stops the sound', async () => {
+  const page = await openApp()
+  const item = await startDrill(page, 'Numbers', '1–10,000')
+  await pickOption(page, item, false)
+  await button(page, 'Leave the quiz').click()
+  await button(page, 'Back').click()
+  expect(
+    await page.evaluate(
+      `[...document.querySelectorAll('video')].every((v) => v.paused)`
+    )
+  ).toBe(true)
+  await page.reload()
+  await text(page, '0-day streak').waitFor()
+  await openFromMenu(page, 'Review')
+  await text(page, item.written).waitFor()
+})

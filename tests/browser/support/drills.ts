@@ -1,0 +1,38 @@
+import type { Page } from 'playwright-core'
+import type { Item } from '@/features/drills/types'
+import { itemHeard } from './listener'
+import { button, choose, hear } from './page'
+
+/** Starts a drill from Home, and gives the first item that it speaks. */
+export async function startDrill(
+  page: Page,
+  tile: string,
+  ...choices: string[]
+): Promise<Item> {
+  await button(page, tile).click()
+  await choose(page, ...choices)
+  return pressAndHear(page, 'Start')
+}
+
+export async function pressAndHear(page: Page, name: string): Promise<Item> {
+  // A correction may still be about to speak, so listening starts with the press.
+  await button(page, name).click({ trial: true })
+  const [play] = await hear(page, () =>
+    button(page, name).dispatchEvent('click')
+  )
+  return itemHeard(play)
+}
+
+/** Taps the option that shows this item, or one that does not. */
+export async function pickOption(
+  page: Page,
+  item: Item,
+  right = true
+): Promise<void> {
+  const shows = page.getByText(item.written, { exact: true })
+  await page
+    .getByTestId('option')
+    .filter(right ? { has: shows } : { hasNot: shows })
+    .first()
+    .click()
+}

@@ -1,0 +1,31 @@
+import type { Format } from '@/features/drills/types'
+import { missTable } from '@/features/progress/records'
+import type { Miss } from '@/features/progress/types'
+import { settingsRecord } from '@/features/settings/settingsRecord'
+import { wrap } from '@/services/storage/envelope'
+import type { Settings } from '@/types/settings'
+
+/** Stored entries in which one item is an open miss. */
+export function storedMiss(
+  itemId: string,
+  format: Format
+): Record<string, string> {
+  const miss: Miss = {
+    itemId,
+    count: 1,
+    lastMissed: 0,
+    reply: { format, given: '' },
+    mixups: [],
+    rightInARow: 0,
+    cleared: false,
+  }
+  return { [missTable.shardOf(itemId).key]: wrap({ [itemId]: miss }, 0) }
+}
+
+export function storedSettings(
+  changes: Partial<Settings>
+): Record<string, string> {
+  return {
+    [settingsRecord.key]: wrap({ ...settingsRecord.initial, ...changes }, 0),
+  }
+}
