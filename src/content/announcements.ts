@@ -146,7 +146,7 @@ export const announcements: Announcement[] = [
       {
         key: 'direction',
         label: {
-          en: 'Heading toward',
+          en: 'Where the arriving train is heading',
           ja: '来る電車の方面',
           ko: '들어오는 열차의 방면',
           zh_Hant: '進站列車的方向',
@@ -287,10 +287,10 @@ export const announcements: Announcement[] = [
       {
         key: 'time',
         label: {
-          en: 'Departure time',
-          ja: '発車の時刻',
-          ko: '출발 시각',
-          zh_Hant: '發車時間',
+          en: 'When the next train leaves',
+          ja: '今度の電車の発車時刻',
+          ko: '이번 열차의 출발 시각',
+          zh_Hant: '下一班車的發車時間',
         },
         line: 0,
         answer: {
@@ -377,7 +377,7 @@ export const announcements: Announcement[] = [
       {
         key: 'destination',
         label: {
-          en: 'Its destination',
+          en: 'Destination of the next train',
           ja: '今度の電車の行き先',
           ko: '이번 열차의 행선지',
           zh_Hant: '下一班車的終點',
@@ -531,7 +531,7 @@ export const announcements: Announcement[] = [
       {
         key: 'station',
         label: {
-          en: 'Where it happened',
+          en: 'Station where the delay began',
           ja: '問題があった駅',
           ko: '문제가 생긴 역',
           zh_Hant: '發生狀況的車站',
@@ -576,7 +576,7 @@ export const announcements: Announcement[] = [
       {
         key: 'cause',
         label: {
-          en: 'Cause',
+          en: 'Cause of the delay',
           ja: '遅れの理由',
           ko: '지연 이유',
           zh_Hant: '誤點原因',
@@ -621,10 +621,10 @@ export const announcements: Announcement[] = [
       {
         key: 'delay',
         label: {
-          en: 'How late',
-          ja: '遅れる時間',
+          en: 'Length of the delay',
+          ja: '遅れの長さ',
           ko: '지연 시간',
-          zh_Hant: '誤點時間',
+          zh_Hant: '誤點多久',
         },
         line: 2,
         answer: {
@@ -808,10 +808,10 @@ export const announcements: Announcement[] = [
       {
         key: 'destination',
         label: {
-          en: 'Destination',
-          ja: '行き先',
-          ko: '행선지',
-          zh_Hant: '終點',
+          en: 'Destination of the train',
+          ja: '電車の行き先',
+          ko: '열차의 행선지',
+          zh_Hant: '列車的終點',
         },
         line: 1,
         answer: {
@@ -956,10 +956,10 @@ export const announcements: Announcement[] = [
       {
         key: 'destination',
         label: {
-          en: 'Destination',
-          ja: '行き先',
-          ko: '행선지',
-          zh_Hant: '終點',
+          en: 'Last stop of this train',
+          ja: 'この電車の終点',
+          ko: '이 열차의 종착역',
+          zh_Hant: '本列車的終點站',
         },
         line: 0,
         answer: {
@@ -1091,7 +1091,7 @@ export const announcements: Announcement[] = [
       {
         key: 'transfer',
         label: {
-          en: 'Change here for',
+          en: 'Line you can change to',
           ja: '乗り換えできる路線',
           ko: '갈아탈 수 있는 노선',
           zh_Hant: '可轉乘的路線',
@@ -1198,10 +1198,10 @@ export const announcements: Announcement[] = [
       {
         key: 'destination',
         label: {
-          en: 'You can still get to',
+          en: 'Where you can still go by train',
           ja: 'まだ乗れる電車の行き先',
           ko: '아직 탈 수 있는 열차의 행선지',
-          zh_Hant: '還搭得到的列車終點',
+          zh_Hant: '還有車可搭的目的地',
         },
         line: 1,
         answer: {
@@ -1243,10 +1243,10 @@ export const announcements: Announcement[] = [
       {
         key: 'time',
         label: {
-          en: 'Departure time',
-          ja: '発車の時刻',
-          ko: '출발 시각',
-          zh_Hant: '發車時間',
+          en: 'When the last train leaves',
+          ja: '最終電車の発車時刻',
+          ko: '막차 출발 시각',
+          zh_Hant: '末班車的發車時間',
         },
         line: 1,
         answer: {
@@ -1287,7 +1287,12 @@ export const announcements: Announcement[] = [
       },
       {
         key: 'platform',
-        label: { en: 'Platform', ja: '乗り場', ko: '승강장', zh_Hant: '月台' },
+        label: {
+          en: 'Platform of the last train',
+          ja: '最終電車の乗り場',
+          ko: '막차 승강장',
+          zh_Hant: '末班車的月台',
+        },
         line: 1,
         answer: {
           written: '6番線',
@@ -1422,9 +1427,9 @@ export const announcements: Announcement[] = [
       {
         key: 'cause',
         label: {
-          en: 'Cause',
+          en: 'Why the trains have stopped',
           ja: '止まっている理由',
-          ko: '중단 이유',
+          ko: '운행 중단 이유',
           zh_Hant: '停駛原因',
         },
         line: 0,
@@ -1467,10 +1472,10 @@ export const announcements: Announcement[] = [
       {
         key: 'time',
         label: {
-          en: 'Expected to resume',
-          ja: 'また動く時刻',
-          ko: '재개 예정 시각',
-          zh_Hant: '預計恢復時間',
+          en: 'When service should resume',
+          ja: '運転再開の予定時刻',
+          ko: '운행 재개 예정 시각',
+          zh_Hant: '預計恢復行駛的時間',
         },
         line: 1,
         answer: {
@@ -1560,10 +1565,10 @@ export const announcements: Announcement[] = [
     slug: 'limited-express',
     place: 'station',
     title: {
-      en: 'A limited express',
-      ja: '特急の案内',
-      ko: '특급 열차 안내',
-      zh_Hant: '特急列車資訊',
+      en: 'Before you board',
+      ja: '乗る前の案内',
+      ko: '승차 전 안내',
+      zh_Hant: '乘車須知',
     },
     lines: [
       {
@@ -1654,10 +1659,10 @@ export const announcements: Announcement[] = [
       {
         key: 'destination',
         label: {
-          en: 'Destination',
-          ja: '行き先',
-          ko: '행선지',
-          zh_Hant: '終點',
+          en: 'Destination of the train',
+          ja: '電車の行き先',
+          ko: '열차의 행선지',
+          zh_Hant: '列車的終點',
         },
         line: 0,
         answer: {
@@ -1835,21 +1840,28 @@ export const announcements: Announcement[] = [
         },
       },
       {
-        written: 'お越しの際は、朝食券をお持ちください。',
-        reading: 'おこしのさいは、ちょうしょくけんをおもちください。',
-        speech: "おこしの さ'いわ、ちょーしょく'けんお おもちくださ'い。",
+        written: '朝食券はございませんので、ルームキーをお持ちください。',
+        reading:
+          'ちょうしょくけんはございませんので、ルームキーをおもちください。',
+        speech:
+          "ちょーしょく'けんわ ございませ'んので、るーむき'ーお おもちくださ'い。",
         meanings: {
-          en: 'Please bring your breakfast voucher.',
-          ja: '来るときは、朝ご飯のチケットを持ってきてください。',
-          ko: '오실 때는 조식권을 지참해 주십시오.',
-          zh_Hant: '前來時請攜帶早餐券。',
+          en: 'There are no breakfast vouchers, so please bring your room key.',
+          ja: '朝ご飯の券はないので、部屋のかぎを持ってきてください。',
+          ko: '조식권은 따로 없으니 객실 열쇠를 지참해 주십시오.',
+          zh_Hant: '本飯店不使用早餐券，請攜帶您的房間鑰匙。',
         },
       },
     ],
     slots: [
       {
         key: 'floor',
-        label: { en: 'Floor', ja: '会場の階', ko: '층', zh_Hant: '樓層' },
+        label: {
+          en: 'Floor where breakfast is served',
+          ja: '朝食の会場の階',
+          ko: '조식 장소가 있는 층',
+          zh_Hant: '早餐地點的樓層',
+        },
         line: 1,
         answer: {
           written: '2階',
@@ -1890,10 +1902,10 @@ export const announcements: Announcement[] = [
       {
         key: 'start',
         label: {
-          en: 'Starts at',
-          ja: '始まる時刻',
-          ko: '시작 시각',
-          zh_Hant: '開始時間',
+          en: 'When breakfast starts',
+          ja: '朝食が始まる時刻',
+          ko: '조식 시작 시각',
+          zh_Hant: '早餐開始的時間',
         },
         line: 2,
         answer: {
@@ -1935,33 +1947,33 @@ export const announcements: Announcement[] = [
       {
         key: 'bring',
         label: {
-          en: 'What to bring',
-          ja: '持っていくもの',
-          ko: '가져갈 것',
-          zh_Hant: '要帶的東西',
+          en: 'What to bring to breakfast',
+          ja: '朝食に持っていくもの',
+          ko: '조식 때 가져갈 것',
+          zh_Hant: '吃早餐要帶的東西',
         },
         line: 3,
         answer: {
-          written: '朝食券',
-          reading: 'ちょうしょくけん',
-          speech: "ちょーしょく'けん",
+          written: 'ルームキー',
+          reading: 'ルームキー',
+          speech: "るーむき'ー",
           meanings: {
-            en: 'breakfast voucher',
-            ja: '朝ご飯のチケット',
-            ko: '조식권',
-            zh_Hant: '早餐券',
+            en: 'room key',
+            ja: '部屋のかぎ',
+            ko: '객실 열쇠',
+            zh_Hant: '房間鑰匙',
           },
         },
         distractors: [
           {
-            written: 'ルームキー',
-            reading: 'ルームキー',
-            speech: "るーむき'ー",
+            written: '朝食券',
+            reading: 'ちょうしょくけん',
+            speech: "ちょーしょく'けん",
             meanings: {
-              en: 'room key',
-              ja: '部屋のかぎ',
-              ko: '객실 열쇠',
-              zh_Hant: '房間鑰匙',
+              en: 'breakfast voucher',
+              ja: '朝ご飯のチケット',
+              ko: '조식권',
+              zh_Hant: '早餐券',
             },
           },
           {
@@ -2030,7 +2042,12 @@ export const announcements: Announcement[] = [
     slots: [
       {
         key: 'building',
-        label: { en: 'Building', ja: '建物', ko: '건물', zh_Hant: '館別' },
+        label: {
+          en: 'Building with the bath',
+          ja: 'おふろがある建物',
+          ko: '대욕장이 있는 건물',
+          zh_Hant: '大浴場所在的館別',
+        },
         line: 0,
         answer: {
           written: '本館',
@@ -2070,7 +2087,12 @@ export const announcements: Announcement[] = [
       },
       {
         key: 'floor',
-        label: { en: 'Floor', ja: 'おふろの階', ko: '층', zh_Hant: '樓層' },
+        label: {
+          en: 'Floor of the bath',
+          ja: 'おふろがある階',
+          ko: '대욕장이 있는 층',
+          zh_Hant: '大浴場所在的樓層',
+        },
         line: 0,
         answer: {
           written: '7階',
@@ -2111,10 +2133,10 @@ export const announcements: Announcement[] = [
       {
         key: 'closing',
         label: {
-          en: 'Closes at',
-          ja: '閉まる時刻',
-          ko: '마감 시각',
-          zh_Hant: '關閉時間',
+          en: 'When the bath closes',
+          ja: 'おふろが閉まる時刻',
+          ko: '대욕장 마감 시각',
+          zh_Hant: '大浴場關閉的時間',
         },
         line: 1,
         answer: {
@@ -2156,10 +2178,10 @@ export const announcements: Announcement[] = [
       {
         key: 'bring',
         label: {
-          en: 'What to bring',
-          ja: '持っていくもの',
-          ko: '가져갈 것',
-          zh_Hant: '要帶的東西',
+          en: 'What to bring to the bath',
+          ja: 'おふろに持っていくもの',
+          ko: '대욕장에 가져갈 것',
+          zh_Hant: '去大浴場要帶的東西',
         },
         line: 2,
         answer: {
@@ -2253,10 +2275,10 @@ export const announcements: Announcement[] = [
       {
         key: 'destination',
         label: {
-          en: 'Destination',
-          ja: '行き先',
-          ko: '행선지',
-          zh_Hant: '目的地',
+          en: 'Destination of the bus',
+          ja: 'バスの行き先',
+          ko: '버스의 행선지',
+          zh_Hant: '接駁車的目的地',
         },
         line: 1,
         answer: {
@@ -2452,7 +2474,7 @@ export const announcements: Announcement[] = [
       {
         key: 'day',
         label: {
-          en: 'Day',
+          en: 'Day of the inspection',
           ja: '点検の曜日',
           ko: '점검 요일',
           zh_Hant: '檢修日',
@@ -2497,10 +2519,10 @@ export const announcements: Announcement[] = [
       {
         key: 'start',
         label: {
-          en: 'Starts at',
-          ja: '始まる時刻',
-          ko: '시작 시각',
-          zh_Hant: '開始時間',
+          en: 'When the inspection starts',
+          ja: '点検が始まる時刻',
+          ko: '점검 시작 시각',
+          zh_Hant: '檢修開始的時間',
         },
         line: 1,
         answer: {

@@ -4,14 +4,14 @@ import { describe, expect, it } from 'vitest'
 import { dialogues } from '@/content/dialogues'
 import { dialogueSchema, type Phrase } from '@/content/schema'
 
+import { repeats } from '../../tests/support/repeats'
+
 const modes = [
   { mode: 'comprehension', least: 3, options: 4 },
   { mode: 'paraphrase', least: 2, options: 4 },
   { mode: 'quickResponse', least: 2, options: 3 },
 ]
 
-const repeats = (values: string[]) =>
-  values.filter((value, index) => values.indexOf(value) !== index)
 const sounds = (phrase: Phrase) => phrase.speech.replace(/[' ]/g, '')
 
 describe('dialogues', () => {

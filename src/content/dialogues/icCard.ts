@@ -66,7 +66,7 @@ export const icCardDialogues: Dialogue[] = [
         reading: 'はい。ごせんえんさつでもいいですか？',
         speech: "は'い。ごせんえ'んさつでも い'ーですか？",
         meanings: {
-          en: 'OK. Is a 5,000-yen note all right?',
+          en: 'OK. Is a 5,000-yen bill all right?',
           ja: '大きいお札で払えるか聞いている',
           ko: '네. 5,000엔짜리도 괜찮나요?',
           zh_Hant: '好。可以用五千日圓的鈔票嗎？',
@@ -243,7 +243,7 @@ export const icCardDialogues: Dialogue[] = [
             reading: 'いちまんえんさつ',
             speech: "いちまんえ'んさつ",
             meanings: {
-              en: 'A 10,000-yen note',
+              en: 'A 10,000-yen bill',
               ja: '10,000円のお札',
               ko: '만 엔짜리 지폐',
               zh_Hant: '一萬日圓鈔票',
@@ -254,7 +254,7 @@ export const icCardDialogues: Dialogue[] = [
             reading: 'せんえんさつ',
             speech: "せんえ'んさつ",
             meanings: {
-              en: '1,000-yen notes',
+              en: '1,000-yen bills',
               ja: '1,000円のお札',
               ko: '천 엔짜리 지폐',
               zh_Hant: '一千日圓鈔票',
@@ -265,7 +265,7 @@ export const icCardDialogues: Dialogue[] = [
             reading: 'ごせんえんさつ',
             speech: "ごせんえ'んさつ",
             meanings: {
-              en: 'A 5,000-yen note',
+              en: 'A 5,000-yen bill',
               ja: '5,000円のお札',
               ko: '오천 엔짜리 지폐',
               zh_Hant: '五千日圓鈔票',
@@ -295,7 +295,7 @@ export const icCardDialogues: Dialogue[] = [
             reading: 'ごせんえんさつをもらえますか？',
             speech: "ごせんえ'んさつお もらえま'すか？",
             meanings: {
-              en: 'Can I have a 5,000-yen note?',
+              en: 'Can I have a 5,000-yen bill?',
               ja: 'お札がほしいと言っている',
               ko: '오천 엔짜리를 주실 수 있나요?',
               zh_Hant: '可以給我一張五千日圓的鈔票嗎？',
@@ -317,7 +317,7 @@ export const icCardDialogues: Dialogue[] = [
             reading: 'ごせんえんさつではらえますか？',
             speech: "ごせんえ'んさつで はらえま'すか？",
             meanings: {
-              en: 'Can I pay with a 5,000-yen note?',
+              en: 'Can I pay with a 5,000-yen bill?',
               ja: 'このお札が使えるか聞いている',
               ko: '오천 엔짜리로 내도 되나요?',
               zh_Hant: '可以用五千日圓的鈔票付嗎？',
@@ -328,7 +328,7 @@ export const icCardDialogues: Dialogue[] = [
             reading: 'ごせんえんさつがおちましたよ。',
             speech: "ごせんえ'んさつが おちま'したよ。",
             meanings: {
-              en: 'You dropped a 5,000-yen note.',
+              en: 'You dropped a 5,000-yen bill.',
               ja: 'お札を落としたと教えている',
               ko: '오천 엔짜리가 떨어졌어요.',
               zh_Hant: '您的五千日圓鈔票掉了。',
@@ -571,7 +571,7 @@ export const icCardDialogues: Dialogue[] = [
         speaker: 'staff',
         written: 'すみません、当店では1,000円単位になるんですが。',
         reading: 'すみません、とうてんではせんえんたんいになるんですが。',
-        speech: "すみませ'ん、と'ーてんでわ せんえん た'んいに な'るんですが。",
+        speech: "すみませ'ん、と'ーてんでわ せんえんた'んいに な'るんですが。",
         meanings: {
           en: 'Sorry, here it has to be in units of 1,000 yen.',
           ja: 'この店では1,000円ずつしか入れられない',
@@ -612,7 +612,7 @@ export const icCardDialogues: Dialogue[] = [
         mode: 'comprehension',
         line: 0,
         prompt: {
-          en: 'How much does the shopping come to?',
+          en: 'What is the total for the purchase?',
           ja: '買い物の合計はいくらですか。',
           ko: '물건값은 모두 얼마인가요?',
           zh_Hant: '購物金額一共是多少？',

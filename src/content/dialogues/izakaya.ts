@@ -202,7 +202,7 @@ export const izakayaDialogues: Dialogue[] = [
           en: 'What food does the customer order?',
           ja: '客は料理をどう注文しましたか。',
           ko: '손님은 안주를 어떻게 주문했나요?',
-          zh_Hant: '客人點的菜是哪一個？',
+          zh_Hant: '客人點了什麼菜？',
         },
         options: [
           {
@@ -460,7 +460,7 @@ export const izakayaDialogues: Dialogue[] = [
         speech:
           "しつ'れーします。そ'ろそろ らすとお'ーだーですが、ごちゅーもんわ ございま'すか？",
         meanings: {
-          en: 'Excuse me. It’s almost last orders. Would you like anything else?',
+          en: 'Excuse me. It’s almost last call. Would you like anything else?',
           ja: '最後の注文を聞きに来た',
           ko: '실례합니다. 곧 주문 마감인데, 더 주문하실 것 있으세요?',
           zh_Hant: '打擾了。快到最後點餐時間了，還需要加點嗎？',
@@ -638,7 +638,7 @@ export const izakayaDialogues: Dialogue[] = [
         mode: 'comprehension',
         line: 3,
         prompt: {
-          en: 'Which dish was ordered earlier but never came?',
+          en: 'Which dish was ordered earlier but has not come yet?',
           ja: '前に頼んだのに、来ていない料理は何ですか。',
           ko: '아까 주문했는데 나오지 않은 음식은 무엇인가요?',
           zh_Hant: '哪一道菜先前點了卻沒送來？',

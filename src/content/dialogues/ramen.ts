@@ -501,7 +501,7 @@ export const ramenDialogues: Dialogue[] = [
         reading: 'あの、これ、いちまんえんさつってつかえますか？',
         speech: "あの、これ、いちまんえ'んさつって つかえま'すか？",
         meanings: {
-          en: 'Um, does this take 10,000-yen notes?',
+          en: 'Um, does this take 10,000-yen bills?',
           ja: '機械に1万円札が入るか聞いている',
           ko: '저기, 이거 만 엔짜리도 쓸 수 있나요?',
           zh_Hant: '請問，這台可以用一萬日圓的鈔票嗎？',
@@ -513,9 +513,9 @@ export const ramenDialogues: Dialogue[] = [
         reading:
           'すみません、せんえんさつだけなんですよ。こちらでりょうがえしますね。',
         speech:
-          "すみませ'ん、せんえ'んさつ だけ'なんですよ。こちらで りょーがえしま'すね。",
+          "すみませ'ん、せんえんさつだけ'なんですよ。こちらで りょーがえしま'すね。",
         meanings: {
-          en: 'Sorry, it only takes 1,000-yen notes. I’ll break that for you.',
+          en: 'Sorry, it only takes 1,000-yen bills. I’ll break that for you.',
           ja: '千円札しか使えないので、店の人がお金をくずす',
           ko: '죄송해요, 천 엔짜리만 돼요. 제가 바꿔 드릴게요.',
           zh_Hant: '不好意思，只能用一千日圓的鈔票。我幫您換開。',
@@ -542,7 +542,7 @@ export const ramenDialogues: Dialogue[] = [
           en: 'Thanks. How firm would you like your noodles?',
           ja: '麺のゆで方の好みを聞いている',
           ko: '네. 면 익힘 정도는 어떻게 해 드릴까요?',
-          zh_Hant: '好的。麵的硬度要怎麼樣呢？',
+          zh_Hant: '好的。麵條要什麼硬度呢？',
         },
       },
       {
@@ -614,7 +614,7 @@ export const ramenDialogues: Dialogue[] = [
         mode: 'comprehension',
         line: 2,
         prompt: {
-          en: 'Which note does the ticket machine take?',
+          en: 'Which bill does the ticket machine take?',
           ja: '券売機で使えるお札はどれですか。',
           ko: '식권 발매기에서 쓸 수 있는 지폐는 무엇인가요?',
           zh_Hant: '餐券機可以用哪一種鈔票？',
@@ -625,7 +625,7 @@ export const ramenDialogues: Dialogue[] = [
             reading: 'いちまんえんさつ',
             speech: "いちまんえ'んさつ",
             meanings: {
-              en: 'A 10,000-yen note',
+              en: 'A 10,000-yen bill',
               ja: '10,000円のお札',
               ko: '만 엔짜리 지폐',
               zh_Hant: '一萬日圓鈔票',
@@ -636,7 +636,7 @@ export const ramenDialogues: Dialogue[] = [
             reading: 'ごせんえんさつ',
             speech: "ごせんえ'んさつ",
             meanings: {
-              en: 'A 5,000-yen note',
+              en: 'A 5,000-yen bill',
               ja: '5,000円のお札',
               ko: '오천 엔짜리 지폐',
               zh_Hant: '五千日圓鈔票',
@@ -647,7 +647,7 @@ export const ramenDialogues: Dialogue[] = [
             reading: 'にせんえんさつ',
             speech: "にせんえ'んさつ",
             meanings: {
-              en: 'A 2,000-yen note',
+              en: 'A 2,000-yen bill',
               ja: '2,000円のお札',
               ko: '이천 엔짜리 지폐',
               zh_Hant: '兩千日圓鈔票',
@@ -658,7 +658,7 @@ export const ramenDialogues: Dialogue[] = [
             reading: 'せんえんさつ',
             speech: "せんえ'んさつ",
             meanings: {
-              en: 'A 1,000-yen note',
+              en: 'A 1,000-yen bill',
               ja: '1,000円のお札',
               ko: '천 엔짜리 지폐',
               zh_Hant: '一千日圓鈔票',
@@ -672,7 +672,7 @@ export const ramenDialogues: Dialogue[] = [
         mode: 'comprehension',
         line: 7,
         prompt: {
-          en: 'Which topping does the customer have added?',
+          en: 'Which topping does the customer ask for?',
           ja: '客は何を入れてもらいますか。',
           ko: '손님은 어떤 토핑을 넣어 달라고 했나요?',
           zh_Hant: '客人請店員加什麼配料？',

@@ -69,7 +69,7 @@ export const setMealDialogues: Dialogue[] = [
           en: 'I’ll have that, then.',
           ja: '日替わりに決めた',
           ko: '그럼 그걸로 주세요.',
-          zh_Hant: '那請給我那個。',
+          zh_Hant: '那就給我這個。',
         },
       },
       {
@@ -459,7 +459,7 @@ export const setMealDialogues: Dialogue[] = [
           {
             written: '19歳です。',
             reading: 'じゅうきゅうさいです。',
-            speech: "じゅ'ーきゅーさいです。",
+            speech: "じゅ'ー きゅ'ーさいです。",
             meanings: {
               en: 'I’m nineteen.',
               ja: '年齢を答えている',

@@ -44,8 +44,8 @@ export const sushiDialogues: Dialogue[] = [
         meanings: {
           en: 'Sure. Are you OK with wasabi?',
           ja: 'わさびを入れてもいいか聞いている',
-          ko: '네. 와사비는 괜찮으세요?',
-          zh_Hant: '好的。可以加芥末嗎？',
+          ko: '네. 고추냉이는 괜찮으세요?',
+          zh_Hant: '好的。可以加山葵嗎？',
         },
       },
       {
@@ -81,7 +81,7 @@ export const sushiDialogues: Dialogue[] = [
           en: 'I’ll have that too, then.',
           ja: 'すすめられたものも頼む',
           ko: '그럼 그것도 주세요.',
-          zh_Hant: '那也請給我那個。',
+          zh_Hant: '那個也來一份。',
         },
       },
       {
@@ -640,7 +640,7 @@ export const sushiDialogues: Dialogue[] = [
           {
             written: '14分',
             reading: 'じゅうよんぷん',
-            speech: "じゅ'ーよんぷん",
+            speech: "じゅ'ー よ'んぷん",
             meanings: {
               en: 'Fourteen minutes',
               ja: '15分より少し短い',
@@ -860,7 +860,7 @@ export const sushiDialogues: Dialogue[] = [
           {
             written: '皿は一度しか取れません。',
             reading: 'さらはいちどしかとれません。',
-            speech: "さらわ いち'どしか とれませ'ん。",
+            speech: "さらわ いちど'しか とれませ'ん。",
             meanings: {
               en: 'You can take a plate only once.',
               ja: '2回目は取ってはだめ',

@@ -510,7 +510,7 @@ export const taxiDialogues: Dialogue[] = [
           en: 'There you go. Which terminal?',
           ja: '空港のどの建物か聞いている',
           ko: '네, 열었습니다. 어느 터미널로 가세요?',
-          zh_Hant: '好的，請。請問是哪個航廈？',
+          zh_Hant: '好的，開好了。請問是哪個航廈？',
         },
       },
       {
@@ -536,7 +536,7 @@ export const taxiDialogues: Dialogue[] = [
         speech:
           "このさき、こ'ーじで こ'んでるんですよ。したの みちだと、まにあわ'ないかも しれませ'んね。",
         meanings: {
-          en: 'Roadworks are slowing traffic up ahead. On local roads, we might not make it.',
+          en: 'Roadwork is slowing traffic up ahead. On local roads, we might not make it.',
           ja: '工事の渋滞があり、普通の道では遅れそうだ',
           ko: '이 앞이 공사 때문에 막히거든요. 일반 도로로 가면 늦을지도 모르겠네요.',
           zh_Hant: '前面因為施工在塞車。走平面道路可能會來不及喔。',
@@ -725,7 +725,7 @@ export const taxiDialogues: Dialogue[] = [
             reading: 'こうじ',
             speech: "こ'ーじ",
             meanings: {
-              en: 'Roadworks',
+              en: 'Roadwork',
               ja: '道路を直す作業',
               ko: '공사',
               zh_Hant: '施工',

@@ -50,7 +50,7 @@ export const colors: VocabularySet = {
           zh_Hant: '是大海的顏色呢。',
         },
       },
-      unfit: ['shiro', 'chairo', 'murasaki'],
+      unfit: ['shiro', 'chairo', 'kiiro'],
     },
     {
       slug: 'shiro',

@@ -53,7 +53,7 @@ export const convenienceStore: VocabularySet = {
         meanings: {
           en: "It's fine cold.",
           ja: 'レンジは使わなくていいです。',
-          ko: '차가운 그대로 괜찮아요.',
+          ko: '차가운 채로 주셔도 돼요.',
           zh_Hant: '冷的就可以了。',
         },
       },
@@ -78,7 +78,7 @@ export const convenienceStore: VocabularySet = {
         meanings: {
           en: 'Yes, two pairs please.',
           ja: 'はい、二人分ほしいです。',
-          ko: '네, 두 벌 주세요.',
+          ko: '네, 두 개 주세요.',
           zh_Hant: '好，請給我兩雙。',
         },
       },
@@ -98,7 +98,7 @@ export const convenienceStore: VocabularySet = {
       reply: {
         written: 'いえ、作っていません。',
         reading: 'いえ、つくっていません。',
-        speech: "いえ、つく'って いませ'ん。",
+        speech: "い'え、つく'って いませ'ん。",
         meanings: {
           en: "No, I haven't signed up for one.",
           ja: 'いいえ、会員ではありません。',
@@ -399,7 +399,7 @@ export const convenienceStore: VocabularySet = {
           zh_Hant: '請用，在裡面右手邊。',
         },
       },
-      unfit: ['fukuro-wa-goriyou-desu-ka', 'atatamemasu-ka', 'pointo-kaado'],
+      unfit: ['fukuro-wa-goriyou-desu-ka', 'atatamemasu-ka', 'ohashi-wa'],
     },
     {
       slug: 'tennai-de',
@@ -416,7 +416,7 @@ export const convenienceStore: VocabularySet = {
       reply: {
         written: 'いえ、持ち帰ります。',
         reading: 'いえ、もちかえります。',
-        speech: "いえ、もちかえりま'す。",
+        speech: "い'え、もちかえりま'す。",
         meanings: {
           en: "No, I'll take it with me.",
           ja: 'いいえ、外で食べます。',

@@ -31,7 +31,7 @@ export const directions: VocabularySet = {
           zh_Hant: '跟左邊相反呢。',
         },
       },
-      unfit: ['hidari', 'mae', 'deguchi'],
+      unfit: ['hidari', 'mae', 'higashi'],
     },
     {
       slug: 'hidari',
@@ -88,7 +88,7 @@ export const directions: VocabularySet = {
       reading: 'まえ',
       speech: "ま'え",
       meanings: {
-        en: 'front',
+        en: 'in front, ahead',
         ja: '顔が向いているほう',
         ko: '앞',
         zh_Hant: '前面',
@@ -104,7 +104,7 @@ export const directions: VocabularySet = {
           zh_Hant: '跟後面相反呢。',
         },
       },
-      unfit: ['migi', 'iriguchi', 'minami'],
+      unfit: ['migi', 'ushiro', 'minami'],
     },
     {
       slug: 'ushiro',
@@ -117,7 +117,7 @@ export const directions: VocabularySet = {
         reading: 'せなかのほうですね。',
         speech: "せなかのほ'ーですね。",
         meanings: {
-          en: 'The way my back is facing.',
+          en: 'Behind my back, then.',
           ja: '背中が向いている側だね。',
           ko: '등 쪽이네요.',
           zh_Hant: '是背後那邊呢。',
@@ -221,7 +221,7 @@ export const directions: VocabularySet = {
           zh_Hant: '是札幌那個方向呢。',
         },
       },
-      unfit: ['minami', 'deguchi', 'kado'],
+      unfit: ['minami', 'nishi', 'kado'],
     },
     {
       slug: 'minami',
@@ -269,7 +269,7 @@ export const directions: VocabularySet = {
           zh_Hant: '是太陽升起的方向呢。',
         },
       },
-      unfit: ['nishi', 'kousaten', 'minami'],
+      unfit: ['nishi', 'kousaten', 'tsukiatari'],
     },
     {
       slug: 'nishi',
@@ -410,7 +410,7 @@ export const directions: VocabularySet = {
           zh_Hant: '在馬路的另一邊呢。',
         },
       },
-      unfit: ['deguchi', 'iriguchi', 'ue'],
+      unfit: ['ushiro', 'kousaten', 'ue'],
     },
     {
       slug: 'tsukiatari',

@@ -75,7 +75,7 @@ export const izakaya: VocabularySet = {
           zh_Hant: '總共四千日圓。',
         },
       },
-      unfit: ['goyoyaku-wa', 'tare-to-shio', 'osage-shimasu'],
+      unfit: ['goyoyaku-wa', 'edamame', 'osage-shimasu'],
     },
     {
       slug: 'otooshi',
@@ -279,7 +279,7 @@ export const izakaya: VocabularySet = {
       slug: 'oshibori',
       written: 'おしぼり',
       reading: 'おしぼり',
-      speech: "おしぼ'り",
+      speech: "おし'ぼり",
       meanings: {
         en: 'wet hand towel',
         ja: '手をふくための、ぬれたタオル',
@@ -370,7 +370,7 @@ export const izakaya: VocabularySet = {
           en: 'Half of each, please.',
           ja: '両方を同じ数ください。',
           ko: '반반으로 해 주세요.',
-          zh_Hant: '請幫我各做一半。',
+          zh_Hant: '請給我各一半。',
         },
       },
       unfit: ['okaikei-onegaishimasu', 'goyoyaku-wa', 'osage-shimasu'],

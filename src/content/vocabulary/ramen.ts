@@ -76,7 +76,7 @@ export const ramen: VocabularySet = {
           zh_Hant: '是清澈的褐色湯頭呢。',
         },
       },
-      unfit: ['ajitama', 'oomori', 'kaedama'],
+      unfit: ['gyouza', 'negi', 'kaedama'],
     },
     {
       slug: 'miso-raamen',
@@ -98,7 +98,7 @@ export const ramen: VocabularySet = {
           en: "That's Sapporo's specialty.",
           ja: '札幌で有名な料理だね。',
           ko: '삿포로 명물이죠.',
-          zh_Hant: '是札幌的名產呢。',
+          zh_Hant: '是札幌的招牌美食呢。',
         },
       },
       unfit: ['ajitama', 'gyouza', 'negi'],
@@ -125,7 +125,7 @@ export const ramen: VocabularySet = {
           zh_Hant: '是博多的白色湯頭呢。',
         },
       },
-      unfit: ['ajitama', 'oomori', 'kaedama'],
+      unfit: ['gyouza', 'negi', 'kaedama'],
     },
     {
       slug: 'oomori',
@@ -186,7 +186,7 @@ export const ramen: VocabularySet = {
         en: 'How firm would you like your noodles?',
         ja: 'めんをどのくらいゆでますか',
         ko: '면 익힘 정도는 어떻게 하시겠어요?',
-        zh_Hant: '麵的硬度要怎麼樣？',
+        zh_Hant: '麵條要什麼硬度？',
       },
       also: ['麺の固さはどうしますか', '麺のかたさはどうしますか'],
       reply: {
@@ -225,7 +225,7 @@ export const ramen: VocabularySet = {
           zh_Hant: '是豬肉配料呢。',
         },
       },
-      unfit: ['oomori', 'assari', 'tsukemen'],
+      unfit: ['negi', 'kaedama', 'gyouza'],
     },
     {
       slug: 'ajitama',
@@ -275,7 +275,7 @@ export const ramen: VocabularySet = {
           zh_Hant: '皮好酥脆呢。',
         },
       },
-      unfit: ['oomori', 'assari', 'miso-raamen'],
+      unfit: ['kaedama', 'negi', 'shouyu-raamen'],
     },
     {
       slug: 'tsukemen',
@@ -325,7 +325,7 @@ export const ramen: VocabularySet = {
           zh_Hant: '是綠色的辛香料呢。',
         },
       },
-      unfit: ['tsukemen', 'kotteri', 'oomori'],
+      unfit: ['tsukemen', 'chaashuu', 'kaedama'],
     },
     {
       slug: 'ninniku-iremasu-ka',
@@ -342,7 +342,7 @@ export const ramen: VocabularySet = {
       reply: {
         written: 'いえ、抜きでいいです。',
         reading: 'いえ、ぬきでいいです。',
-        speech: "いえ、ぬ'きで い'いです。",
+        speech: "い'え、ぬ'きで い'いです。",
         meanings: {
           en: 'No, leave it out, please.',
           ja: '入れないでください。',

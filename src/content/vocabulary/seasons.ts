@@ -26,7 +26,7 @@ export const seasons: VocabularySet = {
           zh_Hant: '是入學典禮的時節呢。',
         },
       },
-      unfit: ['aki', 'natsu', 'oshougatsu'],
+      unfit: ['aki', 'natsu', 'kouyou'],
     },
     {
       slug: 'natsu',
@@ -285,7 +285,7 @@ export const seasons: VocabularySet = {
         reading: 'しろくつもりましたね。',
         speech: "し'ろく つもりま'したね。",
         meanings: {
-          en: 'It has piled up all white.',
+          en: 'Everything is covered in white.',
           ja: '地面が真っ白になったね。',
           ko: '하얗게 쌓였네요.',
           zh_Hant: '積得一片雪白呢。',
@@ -387,7 +387,7 @@ export const seasons: VocabularySet = {
           zh_Hant: '升上夜空了呢。',
         },
       },
-      unfit: ['suzushii', 'taifuu', 'oshougatsu'],
+      unfit: ['suzushii', 'yuki', 'oshougatsu'],
     },
     {
       slug: 'oshougatsu',
@@ -409,7 +409,7 @@ export const seasons: VocabularySet = {
           en: "Let's make the year's first shrine visit.",
           ja: '今年初めてのお参りをしよう。',
           ko: '새해 첫 참배를 하러 갑시다.',
-          zh_Hant: '去做今年第一次參拜吧。',
+          zh_Hant: '去神社新年參拜吧。',
         },
       },
       unfit: ['mushiatsui', 'natsu', 'taifuu'],

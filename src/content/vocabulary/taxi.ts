@@ -163,8 +163,8 @@ export const taxi: VocabularySet = {
       meanings: {
         en: 'official receipt',
         ja: 'お金をはらったしるしの紙',
-        ko: '영수증',
-        zh_Hant: '收據',
+        ko: '정식 영수증',
+        zh_Hant: '正式收據',
       },
       reply: {
         written: '支払いの証明ですね。',
@@ -363,7 +363,7 @@ export const taxi: VocabularySet = {
       reply: {
         written: 'いえ、下の道で。',
         reading: 'いえ、したのみちで。',
-        speech: 'いえ、したの みちで。',
+        speech: "い'え、したの みちで。",
         meanings: {
           en: 'No, take the local roads.',
           ja: 'いいえ、ふつうの道で行ってください。',
@@ -395,7 +395,7 @@ export const taxi: VocabularySet = {
           zh_Hant: '那我抄近路。',
         },
       },
-      unfit: ['oikura-desu-ka', 'kaado-wa-tsukaemasu-ka', 'dochira-made'],
+      unfit: ['oikura-desu-ka', 'kaado-wa-tsukaemasu-ka', 'toranku-o-akete'],
     },
     {
       slug: 'shinya-ryoukin',
@@ -430,7 +430,7 @@ export const taxi: VocabularySet = {
         en: 'something left behind',
         ja: 'うっかり置いてきた物',
         ko: '두고 내린 물건',
-        zh_Hant: '遺忘的物品',
+        zh_Hant: '忘了帶走的東西',
       },
       also: ['忘れもの'],
       reply: {
