@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react'
+import { useOnline } from '@/services/network'
+import { useAdState } from '../hooks/useAdState'
+
+type AdGateProps = { children: ReactNode }
+
+/** Mounts an ad only once the learner is known to be online and not ad-free. */
+export default function AdGate({ children }: AdGateProps): ReactNode {
+  const online = useOnline()
+  return useAdState() === 'shown' && online ? children : null
+}

@@ -1,0 +1,16 @@
+import { useEffect } from 'react'
+import { mirrorRecord } from '@/services/storage'
+import { useToday } from '@/utils/useToday'
+import { entitlementRecord } from '../records'
+import { type AdState, adStateOn } from '../utils/entitlement'
+
+const useEntitlement = mirrorRecord(entitlementRecord)
+
+/** Undefined until the entitlement has been read. */
+export function useAdState(): AdState | undefined {
+  useEffect(() => void useEntitlement.load(), [])
+  const today = useToday()
+  return useEntitlement(({ value, loaded }) =>
+    loaded ? adStateOn(value, today) : undefined
+  )
+}

@@ -1,0 +1,53 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '@/components/EmptyState'
+import { Figures } from '@/components/Figures'
+import { Screen } from '@/components/Screen'
+import { useProgress } from '@/features/progress/progressStore'
+import { shownStreak } from '@/features/progress/utils/streak'
+import { useToday } from '@/utils/useToday'
+import { AccuracyList } from './stats/components/AccuracyList'
+import { SessionChart } from './stats/components/SessionChart'
+import { StartButton } from './stats/components/StartButton'
+import { useStats } from './stats/hooks/useStats'
+
+export default function StatsScreen(): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const stats = useStats(today)
+  const current = useProgress(({ streak }) => shownStreak(streak, today))
+  const longest = useProgress(({ streak }) => streak.longest)
+  const isEmpty = stats?.totalSessions === 0
+
+  return (
+    <Screen title={t('menu.stats')} footer={isEmpty && <StartButton />}>
+      {stats && (
+        <>
+          <Figures
+            figures={[
+              { label: t('stats.currentStreak'), value: String(current) },
+              { label: t('stats.longestStreak'), value: String(longest) },
+              {
+                label: t('stats.sessions'),
+                value: String(stats.totalSessions),
+              },
+            ]}
+          />
+          {isEmpty ? (
+            <EmptyState
+              icon={ChartColumn}
+              title={t('stats.empty')}
+              hint={t('stats.emptyHint')}
+            />
+          ) : (
+            <SessionChart days={stats.days} />
+          )}
+          {Object.values(stats.accuracy).some(({ total }) => total > 0) && (
+            <AccuracyList accuracy={stats.accuracy} />
+          )}
+        </>
+      )}
+    </Screen>
+  )
+}
