@@ -196,7 +196,7 @@ export const colors: VocabularySet = {
           zh_Hant: '是櫻花的顏色呢。',
         },
       },
-      unfit: ['kiiro', 'midori', 'kon-iro'],
+      unfit: ['gin-iro', 'midori', 'kon-iro'],
     },
     {
       slug: 'orenji-iro',
@@ -294,7 +294,7 @@ export const colors: VocabularySet = {
           zh_Hant: '是淡淡的藍色呢。',
         },
       },
-      unfit: ['chairo', 'murasaki', 'pinku'],
+      unfit: ['chairo', 'kiiro', 'pinku'],
     },
     {
       slug: 'kon-iro',

@@ -180,7 +180,7 @@ export const convenienceStore: VocabularySet = {
           zh_Hant: '外面包著海苔呢。',
         },
       },
-      unfit: ['zandaka', 'genkin', 'otsuri'],
+      unfit: ['zandaka', 'reji', 'otsuri'],
     },
     {
       slug: 'obentou',
@@ -205,7 +205,7 @@ export const convenienceStore: VocabularySet = {
           zh_Hant: '配菜有好多種呢。',
         },
       },
-      unfit: ['zandaka', 'nenrei-kakunin', 'genkin'],
+      unfit: ['zandaka', 'nenrei-kakunin', 'reji'],
     },
     {
       slug: 'genkin',

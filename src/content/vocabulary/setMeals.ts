@@ -201,7 +201,7 @@ export const setMeals: VocabularySet = {
           zh_Hant: '是炸的豬肉呢。',
         },
       },
-      unfit: ['gohan', 'misoshiru', 'okawari'],
+      unfit: ['gohan', 'misoshiru', 'ohiya'],
     },
     {
       slug: 'yakizakana',
@@ -276,7 +276,7 @@ export const setMeals: VocabularySet = {
           zh_Hant: '像是醃蘿蔔之類的吧。',
         },
       },
-      unfit: ['okawari', 'yakizakana', 'tonkatsu'],
+      unfit: ['ohiya', 'yakizakana', 'tonkatsu'],
     },
     {
       slug: 'nattou',
@@ -300,7 +300,7 @@ export const setMeals: VocabularySet = {
           zh_Hant: '黏黏的呢。',
         },
       },
-      unfit: ['yakizakana', 'okawari', 'tonkatsu'],
+      unfit: ['yakizakana', 'ohiya', 'tonkatsu'],
     },
     {
       slug: 'tanpin',

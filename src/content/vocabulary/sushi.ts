@@ -101,7 +101,7 @@ export const sushi: VocabularySet = {
           zh_Hant: '很嗆鼻呢。',
         },
       },
-      unfit: ['maguro', 'ootoro', 'kappamaki'],
+      unfit: ['maguro', 'ootoro', 'tako'],
     },
     {
       slug: 'nani-o-nigirimashou-ka',
@@ -200,7 +200,7 @@ export const sushi: VocabularySet = {
           zh_Hant: '殼上全是刺呢。',
         },
       },
-      unfit: ['ika', 'tako', 'kappamaki'],
+      unfit: ['ika', 'tako', 'saamon'],
     },
     {
       slug: 'hotate',
@@ -349,7 +349,7 @@ export const sushi: VocabularySet = {
           zh_Hant: '裡面是小黃瓜呢。',
         },
       },
-      unfit: ['wasabi', 'gari', 'maguro'],
+      unfit: ['uni', 'gari', 'maguro'],
     },
     {
       slug: 'kaitenzushi',

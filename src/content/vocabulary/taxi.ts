@@ -250,7 +250,7 @@ export const taxi: VocabularySet = {
           zh_Hant: '要搭飛機對吧。',
         },
       },
-      unfit: ['kuusha', 'wasuremono', 'shinya-ryoukin'],
+      unfit: ['ryoushuusho', 'wasuremono', 'shinya-ryoukin'],
     },
     {
       slug: 'shingou',
