@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+import { Label, type LabelProps } from '@/components/Label'
+import { Meaning } from '@/components/Meaning'
+import type { Utterance } from '@/features/drills/types'
+import { romajiOf } from '@/features/drills/utils/romajiOf'
+import { useSettings } from '@/features/settings/settingsStore'
+import { useMeaningLanguage } from '@/i18n/languages'
+
+type GlossProps = { of: Utterance; readingVariant?: LabelProps['variant'] }
+
+/** Reading, romaji and meaning, each only if it adds to what is above it. */
+export function Gloss({ of, readingVariant }: GlossProps): ReactElement {
+  const showRomaji = useSettings((settings) => settings.showRomaji)
+  const meaning = of.meanings[useMeaningLanguage()]
+  const romaji = romajiOf(of)
+  const repeats = [of.written, of.reading, romaji].includes(meaning)
+  return (
+    <>
+      {of.reading !== of.written && (
+        <Label language="ja" variant={readingVariant} bold={false}>
+          {of.reading}
+        </Label>
+      )}
+      {showRomaji && (
+        <Label language="en" tone="inkSoft">
+          {romaji}
+        </Label>
+      )}
+      {!repeats && <Meaning of={of.meanings} tone="inkSoft" />}
+    </>
+  )
+}

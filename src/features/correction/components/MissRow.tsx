@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { Label } from '@/components/Label'
+import { PlayButton } from '@/components/PlayButton'
+import { themed } from '@/components/theme'
+import type { Item, Reply } from '@/features/drills/types'
+import { givenText } from '../utils/correctionOf'
+
+type MissRowProps = {
+  item: Item
+  reply: Reply
+  /** A last line, such as how near the miss is to being cleared. */
+  note?: string
+}
+
+/** A missed item and what was answered. A tap opens its full correction. */
+export function MissRow({ item, reply, note }: MissRowProps): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { id, written, reading } = item
+  const given = givenText(item, reply)
+  return (
+    <Card testID="miss" style={styles.row}>
+      <View style={styles.play}>
+        {/* Keyed, as a recycled row must not keep another item's state. */}
+        <PlayButton
+          key={id}
+          clips={(item.scene?.line ?? item).clips}
+          name={written}
+        />
+      </View>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Correction', { itemId: id, reply })}
+        style={({ pressed }) => [styles.open, pressed && styles.pressed]}
+      >
+        <View style={styles.text}>
+          <Label language="ja" variant="section">
+            {written}
+          </Label>
+          {reading !== written && (
+            <Label language="ja" tone="inkSoft">
+              {reading}
+            </Label>
+          )}
+          <Label variant="note" tone="wrong" numberOfLines={2}>
+            {given === ''
+              ? t('correction.notAnswered')
+              : `${t('correction.answered')} ${given}`}
+          </Label>
+          {note !== undefined && (
+            <Label variant="note" tone="right">
+              {note}
+            </Label>
+          )}
+        </View>
+        <Icon of={ChevronRight} tone="inkSoft" size={18} />
+      </Pressable>
+    </Card>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', padding: 0, gap: 4, overflow: 'hidden' },
+    play: { justifyContent: 'center', paddingLeft: 12 },
+    open: {
+      flex: 1,
+      minHeight: 64,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 8,
+      padding: 10,
+    },
+    pressed: { backgroundColor: palette.panelPressed },
+    text: { flex: 1 },
+  })
+)

@@ -1,0 +1,20 @@
+import { useRef } from 'react'
+import { type Sound, usePlayback } from '@/services/audio'
+
+type CardSound = {
+  say: (sounds: readonly Sound[], rate: number) => void
+  /** Set while the last thing asked for has failed to play. */
+  retry?: () => void
+}
+
+/** Plays the card's sounds, and remembers the last of them for Retry. */
+export function useCardSound(): CardSound {
+  const { play, status } = usePlayback()
+  const last = useRef<Parameters<CardSound['say']>>([[], 1])
+  const say: CardSound['say'] = (sounds, rate) => {
+    last.current = [sounds.filter((sound) => !('effect' in sound)), rate]
+    void play(sounds, { rate })
+  }
+  const retry = (): void => say(...last.current)
+  return { say, retry: status === 'failed' ? retry : undefined }
+}

@@ -1,0 +1,85 @@
+import type { Item, Reply, Verdict } from '@/features/drills/types'
+import { judgeReply, typedKana } from '@/features/drills/utils/gradeAnswer'
+import { isValue, parseItemId } from '@/features/drills/utils/itemIds'
+import { quizScriptOf } from '@/features/drills/utils/kanaItems'
+import { optionFor } from '@/features/drills/utils/optionFor'
+import { hasRomaji } from '@/features/drills/utils/romajiToKana'
+import { tidy } from '@/features/drills/utils/cleanTyped'
+import { withoutMarks } from '@/features/drills/utils/sounds'
+import type { Correction, Difference } from '../types'
+import { markedRow, sameSpelling } from './markedRow'
+import { soundCause } from './soundCause'
+import { unnamedDifference, valueDifference } from './valueDifference'
+
+/** Typed kana longer than any answer is shown, but not compared. */
+const LONGEST_COMPARED = 40
+
+/** A kana or a word, against the kana of the learner's answer. */
+function wordDifference(item: Item, reply: Reply, kana: string): Difference {
+  const reading = withoutMarks(item.reading)
+  const row = markedRow(reading, kana)
+  if (row.differs) {
+    const byEye =
+      item.category === 'kana' &&
+      (reply.format === 'choose' ||
+        (reply.format === 'type' && !hasRomaji(tidy(reply.given))))
+    return { rows: [row], cause: soundCause(reading, kana, byEye) }
+  }
+  if (quizScriptOf(item) !== 'katakana' || !/[ぁ-ゖ]/.test(kana))
+    return { rows: [] }
+  return {
+    rows: [markedRow(reading, kana, sameSpelling)],
+    cause: { kind: 'script', words: { right: reading, yours: kana } },
+  }
+}
+
+function differenceOf(item: Item, reply: Reply, verdict: Verdict): Difference {
+  const { named, yours } = verdict
+  const { format, given } = reply
+  if (item.scene)
+    return { rows: yours ? [markedRow(item.reading, yours.reading)] : [] }
+  // A reply to another word shows what was understood, not what was heard.
+  if (item.kind === 'vocab' && format === 'respond') {
+    if (!named || !yours) return { rows: [] }
+    const words = { rightValue: item.written, yoursValue: named.written }
+    return {
+      rows: [markedRow(optionFor(item, format).reading, yours.reading)],
+      cause: { kind: 'otherReply', words },
+    }
+  }
+
+  const [key, namedKey] = [item, named].map((it) => it && parseItemId(it.id))
+  if (key && namedKey && isValue(key) && isValue(namedKey))
+    return valueDifference(key, namedKey)
+
+  const spelt = format === 'type' ? typedKana(item, given) : ''
+  const kana = spelt.length > LONGEST_COMPARED ? '' : spelt
+  if (key && isValue(key)) {
+    return format === 'type'
+      ? unnamedDifference(item, key, given, kana)
+      : { rows: [] }
+  }
+  const compared = kana || withoutMarks(named?.reading ?? '')
+  return compared ? wordDifference(item, reply, compared) : { rows: [] }
+}
+
+/** The learner's answer as it was typed or shown; '' for "I don't know". */
+export function givenText(item: Item, reply: Reply): string {
+  return reply.format === 'type'
+    ? reply.given.trim()
+    : (judgeReply(item, reply).yours?.written ?? '')
+}
+
+/** What the card shows for a reply, right or wrong, in any format. */
+export function correctionOf(item: Item, reply: Reply): Correction {
+  const verdict = judgeReply(item, reply)
+  const { correct, yours } = verdict
+  return {
+    correct,
+    answer: optionFor(item, reply.format),
+    heard: item.scene?.line ?? (reply.format === 'respond' ? item : undefined),
+    yours,
+    given: givenText(item, reply),
+    ...(correct ? { rows: [] } : differenceOf(item, reply, verdict)),
+  }
+}

@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { MissRow } from '@/features/correction/components/MissRow'
+import type { ItemFinder } from '@/features/drills/utils/loadItemFinder'
+import type { Miss } from '@/features/progress/types'
+
+type MissListProps = { misses: Miss[]; find: ItemFinder; header: ReactElement }
+
+const keyOf = ({ itemId }: Miss): string => itemId
+
+/** Only the rows in view look up their item. */
+export function MissList({
+  misses,
+  find,
+  header,
+}: MissListProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <FlashList
+      testID="misses"
+      data={misses}
+      keyExtractor={keyOf}
+      // The newest miss belongs in view, not the row that was first before it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+      renderItem={({ item: { itemId, reply, rightInARow } }) => {
+        const item = find(itemId)
+        const note = rightInARow > 0 ? t('review.oneMore') : undefined
+        return (
+          <View style={styles.row}>
+            {item && <MissRow item={item} reply={reply} note={note} />}
+          </View>
+        )
+      }}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 16, paddingBottom: 8 },
+  row: { paddingBottom: 8 },
+})
