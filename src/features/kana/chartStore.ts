@@ -1,0 +1,23 @@
+import { create } from 'zustand'
+import { allKana } from '@/content/kana'
+import type { Script } from '@/features/drills/utils/itemIds'
+import type { Beat, Cue } from './utils/cues'
+
+export interface Chart {
+  script: Script
+  /** The kana in the panel, as hiragana. */
+  selected: string
+  /** What is playing, and the sound that it has reached. */
+  cue?: Cue
+  beat?: Beat
+  /** The last cue, if a clip of it did not play. */
+  failed?: Cue
+  /** The sound-alikes were asked for, and take the place of the kana's note. */
+  isComparing: boolean
+}
+
+export const useChart = create<Chart>(() => ({
+  script: 'hiragana',
+  selected: allKana[0],
+  isComparing: false,
+}))

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { kanaRows } from '@/content/kana'
+import { useChart } from '@/features/kana/chartStore'
+import { useChartPlayer } from '@/features/kana/useChartPlayer'
+import type { RouteProps } from '@/navigation/types'
+import { ChartGrid } from './kana/components/ChartGrid'
+import { KanaPanel } from './kana/components/KanaPanel'
+import { ScriptToggle } from './kana/components/ScriptToggle'
+
+/** Below this height the toggle takes the title's place, which frees a row. */
+const SHORT_WINDOW = 700
+
+export default function KanaChartScreen({
+  navigation,
+}: RouteProps<'KanaChart'>): ReactElement {
+  const { t } = useTranslation()
+  const player = useChartPlayer()
+  const { height, fontScale } = useWindowDimensions()
+  const isToggleInBar = height < SHORT_WINDOW && fontScale <= 1
+  const title = t('category.kana')
+
+  function openQuiz(): void {
+    const { script, selected } = useChart.getState()
+    const { level } = kanaRows.find(({ cells }) => cells.includes(selected))!
+    navigation.navigate('QuizSetup', {
+      topic: { kind: 'kana', script, level, words: false },
+      title,
+    })
+  }
+
+  const toggle = (
+    <View style={isToggleInBar ? styles.inBar : styles.underBar}>
+      <ScriptToggle player={player} />
+    </View>
+  )
+  return (
+    <Screen
+      list
+      title={isToggleInBar ? toggle : title}
+      trailing={
+        <Button
+          small
+          label={t('common.quiz')}
+          onPress={openQuiz}
+          style={!isToggleInBar && styles.quiz}
+        />
+      }
+    >
+      {!isToggleInBar && toggle}
+      <ChartGrid player={player} />
+      <KanaPanel player={player} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  inBar: { flex: 1 },
+  underBar: { paddingHorizontal: 16, paddingTop: 2, paddingBottom: 8 },
+  quiz: { paddingHorizontal: 20 },
+})

@@ -1,0 +1,84 @@
+import Play from 'lucide-react-native/icons/play'
+import Square from 'lucide-react-native/icons/square'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import type { KanaRow } from '@/content/kana'
+import { itemIds, type Script } from '@/features/drills/utils/itemIds'
+import { inScript } from '@/features/drills/utils/sounds'
+import { useChart } from '@/features/kana/chartStore'
+import type { ChartPlayer } from '@/features/kana/useChartPlayer'
+import { soundBeat } from '@/features/kana/utils/cues'
+import { type Cards, masteryOf } from '@/features/practice/utils/card'
+import { KanaCell } from './KanaCell'
+
+type ChartRowProps = {
+  cells: KanaRow['cells']
+  script: Script
+  cards: Cards
+  player: ChartPlayer
+}
+
+export function ChartRow({
+  cells,
+  script,
+  cards,
+  player,
+}: ChartRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {cells.map((kana, column) => (
+        <View key={column} style={styles.column}>
+          {kana && (
+            <KanaCell
+              kana={kana}
+              script={script}
+              mastery={masteryOf(cards[itemIds.kana(inScript(kana, script))])}
+              player={player}
+            />
+          )}
+        </View>
+      ))}
+      <RowButton cells={cells} script={script} player={player} />
+    </View>
+  )
+}
+
+type RowButtonProps = Omit<ChartRowProps, 'cards'>
+
+function RowButton({ cells, script, player }: RowButtonProps): ReactElement {
+  const { t } = useTranslation()
+  const row = cells.filter((kana) => kana !== null)
+  const isPlaying = useChart(
+    ({ cue }) => cue?.kind === 'row' && cue.beats[0].kana === row[0]
+  )
+  return (
+    <Button
+      iconOnly
+      look={isPlaying ? 'soft' : 'quiet'}
+      icon={isPlaying ? Square : Play}
+      label={t(isPlaying ? 'kana.stopRow' : 'kana.playRow', {
+        kana: inScript(row[0], script),
+      })}
+      onPress={
+        isPlaying
+          ? player.stop
+          : () => void player.start({ kind: 'row', beats: row.map(soundBeat) })
+      }
+      style={styles.button}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: 5,
+    paddingLeft: 16,
+    paddingRight: 6,
+    paddingBottom: 5,
+  },
+  column: { flex: 1 },
+  button: { alignSelf: 'center' },
+})

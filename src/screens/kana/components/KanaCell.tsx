@@ -1,0 +1,100 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { Label } from '@/components/Label'
+import { themed } from '@/components/theme'
+import type { Script } from '@/features/drills/utils/itemIds'
+import { romajiOf } from '@/features/drills/utils/romajiOf'
+import { inScript } from '@/features/drills/utils/sounds'
+import { useChart } from '@/features/kana/chartStore'
+import type { ChartPlayer } from '@/features/kana/useChartPlayer'
+import { soundBeat, soundThenWord } from '@/features/kana/utils/cues'
+import type { Mastery } from '@/features/practice/utils/card'
+import { useSettings } from '@/features/settings/settingsStore'
+import { prepare } from '@/services/audio'
+import { isMarked, Mark } from './Marks'
+
+type KanaCellProps = {
+  kana: string
+  script: Script
+  mastery: Mastery
+  player: ChartPlayer
+}
+
+export const KanaCell = memo(function KanaCell({
+  kana,
+  script,
+  mastery,
+  player,
+}: KanaCellProps): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const showRomaji = useSettings((settings) => settings.showRomaji)
+  const isSelected = useChart(({ selected }) => selected === kana)
+  const isLit = useChart(({ beat }) => beat?.kana === kana)
+  const glyph = inScript(kana, script)
+  const romaji = romajiOf({ reading: kana })
+  const tone = isLit ? 'onAccent' : isSelected ? 'accentInk' : undefined
+  const marked = isMarked(mastery)
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${glyph}, ${romaji}${marked ? `, ${t(`kana.${mastery}`)}` : ''}`}
+      testID={`kana-${glyph}`}
+      // The clip loads while the finger is still down.
+      onPointerDown={() => prepare(soundBeat(kana).clips)}
+      onPress={() =>
+        void player.start({ kind: 'cell', beats: soundThenWord(kana, script) })
+      }
+      style={({ pressed }) => [
+        styles.cell,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+        isLit && styles.lit,
+      ]}
+    >
+      <Label language="ja" variant="title" bold={isSelected} tone={tone}>
+        {glyph}
+      </Label>
+      {showRomaji && (
+        <Label
+          language="en"
+          variant="note"
+          tone={tone ?? 'inkSoft'}
+          maxFontSizeMultiplier={1.6}
+          style={styles.romaji}
+        >
+          {romaji}
+        </Label>
+      )}
+      {marked && (
+        <View style={styles.mark}>
+          <Mark of={mastery} tone={isLit ? tone : undefined} />
+        </View>
+      )}
+    </Pressable>
+  )
+})
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    cell: {
+      flexGrow: 1,
+      minHeight: 52,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 10,
+      borderWidth: 1,
+      borderColor: palette.line,
+    },
+    selected: {
+      borderColor: palette.accentInk,
+      backgroundColor: palette.accentWash,
+    },
+    pressed: { backgroundColor: palette.accentWashPressed },
+    lit: { borderColor: palette.accent, backgroundColor: palette.accent },
+    romaji: { marginTop: -3, marginBottom: 3 },
+    mark: { position: 'absolute', top: 2, right: 2 },
+  })
+)

@@ -1,0 +1,66 @@
+import { type ReactElement, useEffect, useRef } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { SoundNotice } from '@/components/SoundNotice'
+import { themed } from '@/components/theme'
+import { useChart } from '@/features/kana/chartStore'
+import type { ChartPlayer } from '@/features/kana/useChartPlayer'
+import { KanaFace } from './KanaFace'
+import { KanaTip } from './KanaTip'
+import { PanelActions } from './PanelActions'
+
+/** Holds the longest meaning and note at the usual text size. */
+const HEIGHT = 240
+/** Of the window. The rest stays with the chart, and the panel scrolls. */
+const LARGEST_SHARE = 0.45
+
+type KanaPanelProps = { player: ChartPlayer }
+
+/** The selected kana. Its height never follows its content, so no tap moves or covers a cell. */
+export function KanaPanel({ player }: KanaPanelProps): ReactElement {
+  const styles = useStyles()
+  const { height, fontScale } = useWindowDimensions()
+  const kana = useChart((chart) => chart.selected)
+  const script = useChart((chart) => chart.script)
+  const failed = useChart((chart) => chart.failed)
+  const isComparing = useChart((chart) => chart.isComparing)
+
+  const details = useRef<ScrollView>(null)
+  useEffect(() => {
+    if (isComparing) details.current?.scrollToEnd()
+    else details.current?.scrollTo({ y: 0, animated: false })
+  }, [kana, isComparing])
+
+  const wanted = HEIGHT * Math.max(1, fontScale)
+  return (
+    <View
+      testID="kana-panel"
+      style={[
+        styles.panel,
+        { height: Math.min(wanted, height * LARGEST_SHARE) },
+      ]}
+    >
+      <ScrollView ref={details} contentContainerStyle={styles.details}>
+        <KanaFace kana={kana} script={script} />
+        {!failed && <KanaTip kana={kana} script={script} player={player} />}
+      </ScrollView>
+      {failed && <SoundNotice onRetry={() => void player.start(failed)} />}
+      <PanelActions kana={kana} script={script} player={player} />
+    </View>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    panel: {
+      marginHorizontal: 6,
+      marginBottom: 6,
+      padding: 9,
+      gap: 6,
+      borderRadius: 16,
+      borderWidth: 1,
+      borderColor: palette.line,
+      backgroundColor: palette.panel,
+    },
+    details: { flexGrow: 1, gap: 4 },
+  })
+)

@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native'
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import Snail from 'lucide-react-native/icons/snail'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { Icon } from '@/components/Icon'
+import { Label } from '@/components/Label'
+import { themed } from '@/components/theme'
+import type { Script } from '@/features/drills/utils/itemIds'
+import { useChart } from '@/features/kana/chartStore'
+import type { ChartPlayer } from '@/features/kana/useChartPlayer'
+import { alikesOf } from '@/features/kana/utils/alikesOf'
+import {
+  type Beat,
+  comparison,
+  soundBeat,
+  soundThenWord,
+  wordBeat,
+} from '@/features/kana/utils/cues'
+
+type Action = {
+  kind: 'sound' | 'word' | 'slow' | 'compare'
+  icon: LucideIcon
+  beatsOf: (kana: string, script: Script) => Beat[]
+}
+
+const actions: Action[] = [
+  { kind: 'sound', icon: Volume2, beatsOf: (kana) => [soundBeat(kana)] },
+  {
+    kind: 'word',
+    icon: AudioLines,
+    beatsOf: (kana, script) => [wordBeat(kana, script)],
+  },
+  { kind: 'slow', icon: Snail, beatsOf: soundThenWord },
+  {
+    kind: 'compare',
+    icon: ArrowLeftRight,
+    beatsOf: (kana) => comparison(kana, alikesOf(kana)),
+  },
+]
+
+type PanelActionsProps = { kana: string; script: Script; player: ChartPlayer }
+
+export function PanelActions({
+  kana,
+  script,
+  player,
+}: PanelActionsProps): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const playing = useChart(({ cue }) =>
+    actions.find(({ kind }) => kind === cue?.kind)
+  )
+  return (
+    <View style={styles.actions}>
+      {actions.map((action) => {
+        const { kind, icon, beatsOf } = action
+        const tone = action === playing ? 'onAccent' : 'accentInk'
+        return (
+          <Pressable
+            key={kind}
+            role="button"
+            onPress={() =>
+              void player.start({ kind, beats: beatsOf(kana, script) })
+            }
+            style={({ pressed }) => [
+              styles.action,
+              pressed && styles.pressed,
+              action === playing && styles.lit,
+            ]}
+          >
+            <Icon of={icon} tone={tone} size={18} />
+            {/* As in a tab bar, the labels grow little, and leave the room to the word. */}
+            <Label variant="note" bold tone={tone} maxFontSizeMultiplier={1.2}>
+              {t(`kana.actions.${kind}`)}
+            </Label>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+    action: {
+      flexGrow: 1,
+      minWidth: '23%',
+      minHeight: 46,
+      paddingHorizontal: 2,
+      paddingTop: 3,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 10,
+      backgroundColor: palette.accentWash,
+    },
+    pressed: { backgroundColor: palette.accentWashPressed },
+    lit: { backgroundColor: palette.accent },
+  })
+)

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Choices } from '@/components/Choices'
+import { useChart } from '@/features/kana/chartStore'
+import type { ChartPlayer } from '@/features/kana/useChartPlayer'
+
+type ScriptToggleProps = { player: ChartPlayer }
+
+export function ScriptToggle({ player }: ScriptToggleProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Choices
+      hideLabel
+      label={t('setup.script')}
+      choices={(['hiragana', 'katakana'] as const).map((value) => ({
+        value,
+        label: t(`setup.${value}`),
+      }))}
+      selected={useChart((chart) => chart.script)}
+      onSelect={(script) => {
+        // What is playing, or failed to, is the other script's word.
+        player.stop()
+        useChart.setState({ script, failed: undefined, isComparing: false })
+      }}
+    />
+  )
+}
