@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native'
+import Trophy from 'lucide-react-native/icons/trophy'
+import { type ReactElement, useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { LinkRow } from '@/components/LinkRow'
+import { readRecord } from '@/services/storage'
+import { utcDay } from '@/utils/days'
+import { useToday } from '@/utils/useToday'
+import { useStored } from '../hooks/useStored'
+import { resultsRecord } from '../records'
+
+export function ChallengesTile(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const today = useToday(utcDay)
+  const { value: results } = useStored(
+    useCallback(() => readRecord(resultsRecord(today)), [today])
+  )
+  const state = results?.[today] ? 'tileDone' : 'tileOpen'
+  return (
+    <View testID="challenges-tile">
+      <LinkRow
+        icon={Trophy}
+        title={t('menu.challenges')}
+        detail={t(`daily.${results ? state : 'title'}`)}
+        onPress={() => navigation.navigate('Challenges')}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,31 @@
+import { useCallback, useState } from 'react'
+import { loadDays } from '../daily'
+import { startDaily } from '../startChallenge'
+import type { ChallengeDay } from '../types'
+import { useStored } from './useStored'
+
+interface Days {
+  days?: ChallengeDay[]
+  /** Reading them failed, or starting one did. */
+  failed: boolean
+  reload: () => void
+  start: (date?: string) => void
+}
+
+/** What is stored about these dates, which must be a stable list. */
+export function useDays(dates: string[]): Days {
+  const stored = useStored(useCallback(() => loadDays(dates), [dates]))
+  const [startFailed, setStartFailed] = useState(false)
+  return {
+    days: stored.value,
+    failed: stored.failed || startFailed,
+    reload: () => {
+      setStartFailed(false)
+      stored.reload()
+    },
+    start: (date) => {
+      setStartFailed(false)
+      startDaily(date).catch(() => setStartFailed(true))
+    },
+  }
+}

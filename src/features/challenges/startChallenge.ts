@@ -1,0 +1,50 @@
+import { newRun, startRun } from '@/features/drills/engine'
+import type { Mode } from '@/features/drills/runStore'
+import { utcDay } from '@/utils/days'
+import { EndlessStatus } from './components/EndlessStatus'
+import { ReplayStatus } from './components/ReplayStatus'
+import { ReviveOffer } from './components/ReviveOffer'
+import { loadDays, saveDailyResult } from './daily'
+import { saveEndlessScore } from './endless'
+import { planDaily } from './utils/dailyRules'
+import { stepsAhead } from './utils/endlessRules'
+
+const dailyMode: Mode = {
+  onFinish: saveDailyResult,
+  endScreen: 'ChallengeResult',
+}
+
+const replayMode: Mode = { endScreen: 'ChallengeResult', Status: ReplayStatus }
+
+const endlessMode: Mode = {
+  stepsAfter: stepsAhead,
+  onAnswer: saveEndlessScore,
+  finishesOnLeave: true,
+  endScreen: 'ChallengeResult',
+  Status: EndlessStatus,
+  AfterMiss: ReviveOffer,
+}
+
+/**
+ * Begins, resumes or replays a date's challenge; today's unless one is given.
+ * It rejects if storage cannot be read, rather than grant a second attempt.
+ */
+export async function startDaily(date?: string): Promise<void> {
+  const today = utcDay(Date.now())
+  const [day] = await loadDays([date ?? today])
+  if (day.openRun && !day.result) return startRun(day.openRun, dailyMode)
+  const plan = planDaily(day, today)
+  if (plan) await startRun(newRun(plan), day.result ? replayMode : dailyMode)
+}
+
+/** It has no slot: storing the whole run with each answer would grow with it. */
+export function startEndless(): Promise<void> {
+  const run = newRun({
+    mode: 'endless',
+    category: 'number',
+    tier: 1,
+    format: 'choose',
+    steps: [],
+  })
+  return startRun({ ...run, steps: stepsAhead(run) }, endlessMode)
+}

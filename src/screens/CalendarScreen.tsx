@@ -1,0 +1,82 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { type ReactElement, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Label } from '@/components/Label'
+import { Screen } from '@/components/Screen'
+import { ReadFailure } from '@/features/challenges/components/ReadFailure'
+import { useDays } from '@/features/challenges/hooks/useDays'
+import { MAKEUP_DAYS } from '@/features/challenges/utils/dailyRules'
+import {
+  datesOf,
+  monthAfter,
+  monthBefore,
+  monthOf,
+} from '@/features/challenges/utils/months'
+import { formatDay } from '@/i18n/formatDate'
+import { useUiLanguage } from '@/i18n/languages'
+import type { RouteProps } from '@/navigation/types'
+import { utcDay } from '@/utils/days'
+import { useToday } from '@/utils/useToday'
+import { MonthGrid } from './challenges/components/MonthGrid'
+
+export default function CalendarScreen({
+  navigation,
+}: RouteProps<'Calendar'>): ReactElement {
+  const { t } = useTranslation()
+  const language = useUiLanguage()
+  const today = useToday(utcDay)
+  const [month, setMonth] = useState(monthOf(today))
+  const { days, failed, reload, start } = useDays(
+    useMemo(() => datesOf(month), [month])
+  )
+
+  return (
+    <Screen title={t('calendar.title')}>
+      <View style={styles.months}>
+        <Button
+          iconOnly
+          look="quiet"
+          icon={ChevronLeft}
+          label={t('calendar.previous')}
+          onPress={() => setMonth(monthBefore)}
+        />
+        <Label role="heading" variant="section" center style={styles.month}>
+          {formatDay(month, language, { year: 'numeric', month: 'long' })}
+        </Label>
+        <Button
+          iconOnly
+          look="quiet"
+          icon={ChevronRight}
+          label={t('calendar.next')}
+          disabled={month >= monthOf(today)}
+          onPress={() => setMonth(monthAfter)}
+        />
+      </View>
+      {failed && <ReadFailure onRetry={reload} />}
+      {days && (
+        <>
+          <MonthGrid
+            days={days}
+            today={today}
+            onOpen={({ date, result }) =>
+              result
+                ? navigation.navigate('Certificate', { date })
+                : start(date)
+            }
+          />
+          <Label variant="note" tone="inkSoft">
+            {t('calendar.hint', { n: MAKEUP_DAYS })}
+          </Label>
+        </>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  months: { flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1 },
+})

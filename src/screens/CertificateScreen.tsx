@@ -1,0 +1,69 @@
+import Award from 'lucide-react-native/icons/award'
+import Share2 from 'lucide-react-native/icons/share-2'
+import { type ReactElement, useCallback, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { Notice } from '@/components/Notice'
+import { Screen } from '@/components/Screen'
+import { TapGuard } from '@/components/TapGuard'
+import { ReadFailure } from '@/features/challenges/components/ReadFailure'
+import { useStored } from '@/features/challenges/hooks/useStored'
+import { resultsRecord } from '@/features/challenges/records'
+import type { RouteProps } from '@/navigation/types'
+import { shareView } from '@/services/sharing'
+import { readRecord } from '@/services/storage'
+import { Certificate } from './challenges/components/Certificate'
+
+export default function CertificateScreen({
+  route,
+}: RouteProps<'Certificate'>): ReactElement {
+  const { t } = useTranslation()
+  const { date } = route.params
+  const stored = useStored(
+    useCallback(() => readRecord(resultsRecord(date)), [date])
+  )
+  const result = stored.value?.[date]
+  const sheet = useRef<View>(null)
+  const [sharing, setSharing] = useState<'idle' | 'busy' | 'failed'>('idle')
+
+  function share(): void {
+    setSharing('busy')
+    shareView(sheet, 'miminare-certificate.png').then(
+      () => setSharing('idle'),
+      () => setSharing('failed')
+    )
+  }
+
+  return (
+    <Screen
+      title={t('certificate.title')}
+      footer={
+        result && (
+          <TapGuard>
+            {sharing === 'failed' && (
+              <Notice message={t('certificate.shareFailed')} />
+            )}
+            <Button
+              icon={Share2}
+              label={t('certificate.share')}
+              disabled={sharing === 'busy'}
+              onPress={share}
+            />
+          </TapGuard>
+        )
+      }
+    >
+      {stored.failed && <ReadFailure onRetry={stored.reload} />}
+      {result && <Certificate ref={sheet} date={date} result={result} />}
+      {stored.value && !result && (
+        <EmptyState
+          icon={Award}
+          title={t('certificate.none')}
+          hint={t('certificate.noneHint')}
+        />
+      )}
+    </Screen>
+  )
+}

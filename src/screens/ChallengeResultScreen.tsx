@@ -1,0 +1,118 @@
+import Award from 'lucide-react-native/icons/award'
+import Flag from 'lucide-react-native/icons/flag'
+import Trophy from 'lucide-react-native/icons/trophy'
+import VolumeX from 'lucide-react-native/icons/volume-x'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import { Label } from '@/components/Label'
+import { Screen } from '@/components/Screen'
+import { TapGuard } from '@/components/TapGuard'
+import { useStanding } from '@/features/challenges/hooks/useStanding'
+import { MAX_REVIVES } from '@/features/challenges/records'
+import {
+  asIfScored,
+  isReplay,
+  rankOf,
+} from '@/features/challenges/utils/dailyRules'
+import { MissRow } from '@/features/correction/components/MissRow'
+import { useRun } from '@/features/drills/runStore'
+import { summarise } from '@/features/drills/utils/runRules'
+import type { RouteProps } from '@/navigation/types'
+import { Headline } from './challenges/components/Headline'
+import { StandingFigures } from './challenges/components/StandingFigures'
+
+export default function ChallengeResultScreen({
+  navigation,
+}: RouteProps<'ChallengeResult'>): ReactElement | null {
+  const { t } = useTranslation()
+  const [finished] = useState(() => useRun.getState().finished)
+  const { value: standing } = useStanding()
+  if (!finished) return null
+  const { run, find } = finished
+  const { date } = run
+  const { score, total, skipped, misses } = summarise(asIfScored(run))
+  const dailyTitle = t(run.makeup ? 'daily.makeup' : 'daily.title')
+
+  if (date && total === 0) {
+    return (
+      <Screen
+        title={dailyTitle}
+        footer={
+          <TapGuard>
+            <Button label={t('common.ok')} onPress={navigation.goBack} />
+          </TapGuard>
+        }
+      >
+        <EmptyState
+          icon={VolumeX}
+          title={t('daily.unheard')}
+          hint={t('daily.unheardHint')}
+        />
+      </Screen>
+    )
+  }
+
+  const isBest = score > 0 && standing?.runs[0]?.[0] === run.id
+  return (
+    <Screen
+      title={date ? dailyTitle : t('endless.title')}
+      footer={
+        <TapGuard>
+          <Button
+            label={t(date ? 'certificate.open' : 'endless.scores')}
+            onPress={() =>
+              date
+                ? navigation.replace('Certificate', { date })
+                : navigation.popTo('EndlessScores')
+            }
+          />
+        </TapGuard>
+      }
+    >
+      {date ? (
+        <>
+          <Headline
+            icon={Award}
+            score={`${score} / ${total}`}
+            verdict={t(
+              isReplay(run)
+                ? 'daily.replayed'
+                : `certificate.ranks.${rankOf(score)}`
+            )}
+          />
+          <Label tone="inkSoft" center>
+            {isReplay(run)
+              ? t('daily.replayHint')
+              : standing &&
+                t('daily.revives', { n: standing.revives, max: MAX_REVIVES })}
+          </Label>
+        </>
+      ) : (
+        <>
+          <Headline
+            icon={isBest ? Trophy : Flag}
+            score={String(score)}
+            verdict={t(isBest ? 'endless.newBest' : 'endless.over')}
+          />
+          {standing && <StandingFigures {...standing} />}
+        </>
+      )}
+      {skipped > 0 && (
+        <Label tone="inkSoft" center>
+          {t('results.skipped', { n: skipped })}
+        </Label>
+      )}
+      {misses.length > 0 && (
+        <Label role="heading" variant="section">
+          {t('results.misses')}
+        </Label>
+      )}
+      {misses.map(({ itemId, reply }) => {
+        const item = find(itemId)
+        return item && <MissRow key={itemId} item={item} reply={reply} />
+      })}
+    </Screen>
+  )
+}
