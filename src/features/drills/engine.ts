@@ -92,7 +92,7 @@ export async function startRun(stored: Run, mode: Mode = {}): Promise<void> {
   }
 }
 
-function record(active: ActiveRun, answer: Answer): void {
+function record(active: ActiveRun, answer: Answer): Run {
   const { mode, cursor } = active
   const answered = { ...active.run, answers: [...active.run.answers, answer] }
   const run = {
@@ -102,6 +102,7 @@ function record(active: ActiveRun, answer: Answer): void {
   stop()
   setState({ active: { ...active, run }, sound: 'idle' })
   void saveAnswer(run, cursor, async (tx) => mode.onAnswer?.(tx, run))
+  return run
 }
 
 function unanswered(): ActiveRun | undefined {
@@ -109,32 +110,72 @@ function unanswered(): ActiveRun | undefined {
   return active?.run.answers.length === active?.cursor ? active : undefined
 }
 
+function judged({ run, cursor, find }: ActiveRun, given: string): Answer {
+  const { itemId, format } = run.steps[cursor]
+  const item = find(itemId)
+  if (!item) return passed()
+  return answerOf(given, judgeReply(item, { format, given }), Date.now())
+}
+
+function passed(): Answer {
+  return { given: '', outcome: 'passed', at: Date.now() }
+}
+
 /** Answers the step on screen, once: typed text, an option's id, or '' for "I don't know". */
 export function submit(given: string): void {
   const active = unanswered()
-  const step = active?.run.steps[active.cursor]
-  const item = step && active.find(step.itemId)
-  if (!item) return
-  const verdict = judgeReply(item, { format: step.format, given })
-  record(active, answerOf(given, verdict, Date.now()))
+  if (active) record(active, judged(active, given))
 }
 
 /** Moves past a step without scoring it: it was taught, or its sound failed. */
 export function pass(): void {
   const active = unanswered()
   if (!active) return
-  record(active, { given: '', outcome: 'passed', at: Date.now() })
+  record(active, passed())
   advance()
+}
+
+/** Records every open step in order, and rests on the last. */
+function recordAll(answerAt: (active: ActiveRun) => Answer): void {
+  const active = unanswered()
+  if (!active) return
+  let { run } = active
+  while (run.answers.length < run.steps.length) {
+    const next = { ...active, run, cursor: run.answers.length }
+    run = record(next, answerAt(next))
+  }
+}
+
+/** As `submit`, for a screen that asks all its steps together: `givens[n]` answers step n. */
+export function submitAll(givens: readonly string[]): void {
+  recordAll((active) => judged(active, givens[active.cursor]))
+}
+
+/** As `pass`, for every open step; the run ends. */
+export function passAll(): void {
+  recordAll(passed)
+  advance()
+}
+
+/** Whether the step asks about the very scene that was played for the one before. */
+function wasJustHeard({ run, cursor, find }: ActiveRun): boolean {
+  const step = run.steps[cursor]
+  if (step.role === 'teach' || !find(step.itemId)?.scene) return false
+  const before = clipsOf(run.steps[cursor - 1], find)
+  // A passed step's scene failed to play, or was only taught.
+  const wasPlayed = run.answers[cursor - 1].outcome !== 'passed'
+  return wasPlayed && before?.join() === clipsOf(step, find)?.join()
 }
 
 /** Goes on from an answered step, to the next one or to the end. */
 export function advance(): void {
   const { active } = getState()
   if (!active || active.run.answers.length <= active.cursor) return
-  const cursor = active.cursor + 1
-  if (cursor >= active.run.steps.length) return endRun()
-  setState({ active: { ...active, cursor }, sound: 'idle' })
-  void speak()
+  const next = { ...active, cursor: active.cursor + 1 }
+  if (next.cursor >= active.run.steps.length) return endRun()
+  setState({ active: next, sound: 'idle' })
+  if (wasJustHeard(next)) stop()
+  else void speak()
 }
 
 /** Applies to the next play, and leaves the question as it is. */

@@ -54,6 +54,8 @@ export interface Scene {
   line: Utterance
   /** The right option has the item's own id. */
   options: Option[]
+  /** The options of all an announcement's slots: any can be put in this one. */
+  pool?: Option[]
 }
 
 /** One thing to be recognised. Its own text and clips are the right answer. */

@@ -56,10 +56,8 @@ export function judgeReply(item: Item, { format, given }: Reply): Verdict {
   if (format === 'type') return gradeAnswer(item, given)
   const correct = given === item.id
   if (item.scene) {
-    return {
-      correct,
-      yours: item.scene.options.find((option) => option.id === given),
-    }
+    const { options, pool = options } = item.scene
+    return { correct, yours: pool.find((option) => option.id === given) }
   }
   if (correct) return { correct, yours: optionFor(item, format) }
   const named = findDrillItem(given)

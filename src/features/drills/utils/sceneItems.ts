@@ -80,12 +80,14 @@ function stationItem(slug: string, part: string): Item | undefined {
   const clips = announcement.lines.map((_, index) =>
     clipIds.announcementLine(slug, index)
   )
-  const options = optionsOf(
-    itemIds.station(slug, part),
-    [slot.answer, ...slot.distractors],
-    0,
-    (index) => clipIds.chip(slug, part, index)
-  )
+  const chipsOf = ({ key, answer, distractors }: typeof slot): Option[] =>
+    optionsOf(
+      itemIds.station(slug, key),
+      [answer, ...distractors],
+      0,
+      (index) => clipIds.chip(slug, key, index)
+    )
+  const options = chipsOf(slot)
   return {
     ...options[0],
     kind: 'station',
@@ -99,6 +101,7 @@ function stationItem(slug: string, part: string): Item | undefined {
       prompt: slot.label,
       line: utteranceOf(announcement.lines[slot.line], clips[slot.line]),
       options,
+      pool: announcement.slots.flatMap(chipsOf),
     },
   }
 }

@@ -1,0 +1,38 @@
+import { describe, expect, it } from 'vitest'
+import { announcements } from '@/content/announcements'
+import { findItem } from '@/features/drills/utils/findItem'
+import { judgeReply } from '@/features/drills/utils/gradeAnswer'
+import { stepFor } from '@/features/drills/utils/runRules'
+import { announcementItemIds } from '@/features/drills/utils/sceneItems'
+import { createRandom } from '@/utils/random'
+import { sheetOf } from './sheet'
+
+describe.each(announcements)('$slug', (announcement) => {
+  const sheetFor = (seed: number) => {
+    const random = createRandom(seed)
+    const steps = announcementItemIds(announcement).map((id) =>
+      stepFor(id, 'choose', random)
+    )
+    return sheetOf(steps, findItem)!
+  }
+  const { slots, chips } = sheetFor(1)
+
+  it('pools every chip, in an order that the seed fixes', () => {
+    const written = announcement.slots
+      .flatMap(({ answer, distractors }) => [answer, ...distractors])
+      .map((phrase) => phrase.written)
+    expect(chips.map((chip) => chip.written).sort()).toEqual(written.sort())
+    expect(sheetFor(1).chips).toEqual(chips)
+    expect(sheetFor(2).chips).not.toEqual(chips)
+  })
+
+  it('takes one chip as right in each slot, and can show any other', () => {
+    slots.forEach((item, index) => {
+      for (const chip of chips)
+        expect(judgeReply(item, { format: 'choose', given: chip.id })).toEqual({
+          correct: chip.written === announcement.slots[index].answer.written,
+          yours: chip,
+        })
+    })
+  })
+})

@@ -1,0 +1,30 @@
+import { announcements } from '@/content/announcements'
+import type { Item, Option, Scene, Step } from '@/features/drills/types'
+import type { ItemFinder } from '@/features/drills/utils/loadItemFinder'
+import { announcementItemIds } from '@/features/drills/utils/sceneItems'
+import type { Meanings } from '@/types/language'
+import { createRandom } from '@/utils/random'
+
+export type SlotItem = Item & { scene: Scene }
+
+/** What an announcement's run puts on screen. `slots[n]` belongs to step n. */
+export interface Sheet {
+  title: Meanings
+  slots: SlotItem[]
+  /** Every slot's chips, in an order that the run's seed fixes. */
+  chips: Option[]
+}
+
+export function sheetOf(steps: Step[], find: ItemFinder): Sheet | undefined {
+  const [{ itemId, seed }] = steps
+  const announcement = announcements.find((entry) =>
+    announcementItemIds(entry).includes(itemId)
+  )
+  const slots = steps
+    .map((step) => find(step.itemId))
+    .filter((item): item is SlotItem => item?.scene !== undefined)
+  const pool = slots[0]?.scene.pool
+  if (!announcement || !pool) return undefined
+  const chips = createRandom(seed).shuffle(pool)
+  return { title: announcement.title, slots, chips }
+}

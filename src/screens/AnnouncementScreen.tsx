@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x'
+import {
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useReducer,
+  useRef,
+} from 'react'
+import { useTranslation } from 'react-i18next'
+import { type ScrollView, StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { TapGuard } from '@/components/TapGuard'
+import { QuestionPlayer } from '@/features/drills/components/QuestionPlayer'
+import { useActiveRun } from '@/features/drills/hooks/useActiveRun'
+import { summarise } from '@/features/drills/utils/runRules'
+import { useCheckFeedback } from '@/features/station/hooks/useCheckFeedback'
+import { useChipDrag } from '@/features/station/hooks/useChipDrag'
+import { boardAfter, emptyBoard } from '@/features/station/utils/board'
+import { sheetOf } from '@/features/station/utils/sheet'
+import { useUiLanguage } from '@/i18n/languages'
+import type { RouteProps } from '@/navigation/types'
+import { BoardActions } from './announcement/components/BoardActions'
+import { CheckedBoard } from './announcement/components/CheckedBoard'
+import { LiftedChip } from './announcement/components/LiftedChip'
+import { OpenBoard } from './announcement/components/OpenBoard'
+
+export default function AnnouncementScreen({
+  navigation,
+}: RouteProps<'Announcement'>): ReactElement | null {
+  const { t } = useTranslation()
+  const language = useUiLanguage()
+  const { run, find } = useActiveRun() ?? {}
+  const steps = run?.steps
+  const sheet = useMemo(
+    () => steps && find && sheetOf(steps, find),
+    [steps, find]
+  )
+  const [board, move] = useReducer(boardAfter, steps?.length ?? 0, emptyBoard)
+  const frame = useRef<View>(null)
+  const drag = useChipDrag(frame, (chip, slot) =>
+    move({ kind: 'drop', chip, slot })
+  )
+
+  const { score = 0, total = 0 } = run ? summarise(run) : {}
+  const isChecked = total > 0
+  useCheckFeedback(score, total)
+  const scroller = useRef<ScrollView>(null)
+  useEffect(
+    () => scroller.current?.scrollTo({ y: 0, animated: false }),
+    [isChecked]
+  )
+
+  if (!run || !sheet) return null
+  return (
+    <GestureHandlerRootView>
+      <Screen
+        scrollRef={scroller}
+        title={sheet.title[language]}
+        leading={
+          <Button
+            iconOnly
+            look="plain"
+            icon={X}
+            label={t('quiz.leave')}
+            onPress={navigation.goBack}
+          />
+        }
+        footer={
+          <TapGuard phase={String(isChecked)}>
+            <BoardActions placed={board.placed} isChecked={isChecked} />
+          </TapGuard>
+        }
+      >
+        <QuestionPlayer compact speed={run.speed} />
+        {isChecked ? (
+          <CheckedBoard slots={sheet.slots} run={run} />
+        ) : (
+          <TapGuard>
+            <OpenBoard sheet={sheet} board={board} drag={drag} onMove={move} />
+          </TapGuard>
+        )}
+      </Screen>
+      <View ref={frame} collapsable={false} style={styles.frame}>
+        {drag.lifted && <LiftedChip {...drag.lifted} finger={drag.finger} />}
+      </View>
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    overflow: 'hidden',
+  },
+})

@@ -1,0 +1,45 @@
+import Hotel from 'lucide-react-native/icons/hotel'
+import TrainFront from 'lucide-react-native/icons/train-front'
+import { Fragment, type ReactElement, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Label } from '@/components/Label'
+import { LinkRow } from '@/components/LinkRow'
+import { Screen } from '@/components/Screen'
+import { announcements } from '@/content/announcements'
+import { startAnnouncement } from '@/features/station/startAnnouncement'
+import { useUiLanguage } from '@/i18n/languages'
+import { lazyScreens } from '@/navigation/lazyScreens'
+
+const places = [
+  { place: 'station', icon: TrainFront },
+  { place: 'hotel', icon: Hotel },
+] as const
+
+export default function AnnouncementsScreen(): ReactElement {
+  const { t } = useTranslation()
+  const language = useUiLanguage()
+  useEffect(() => void lazyScreens.Announcement.preload(), [])
+
+  return (
+    <Screen title={t('category.station')}>
+      {places.map(({ place, icon }) => (
+        <Fragment key={place}>
+          <Label role="heading" variant="section">
+            {t(`station.places.${place}`)}
+          </Label>
+          {announcements
+            .filter((announcement) => announcement.place === place)
+            .map((announcement) => (
+              <LinkRow
+                key={announcement.slug}
+                icon={icon}
+                title={announcement.title[language]}
+                detail={t('station.size', { n: announcement.slots.length })}
+                onPress={() => void startAnnouncement(announcement)}
+              />
+            ))}
+        </Fragment>
+      ))}
+    </Screen>
+  )
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { LinkRow } from '@/components/LinkRow'
+import { Screen } from '@/components/Screen'
+import { vocabularySets } from '@/content/vocabulary'
+import { useUiLanguage } from '@/i18n/languages'
+import type { RouteProps } from '@/navigation/types'
+
+export default function VocabularySetsScreen({
+  navigation,
+}: RouteProps<'VocabularySets'>): ReactElement {
+  const { t } = useTranslation()
+  const language = useUiLanguage()
+  return (
+    <Screen title={t('category.vocab')}>
+      {vocabularySets.map(({ slug, title, words }) => (
+        <LinkRow
+          key={slug}
+          title={title[language]}
+          detail={t('vocabulary.size', { n: words.length })}
+          onPress={() => navigation.navigate('VocabularySet', { set: slug })}
+        />
+      ))}
+    </Screen>
+  )
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { advance, passAll, submitAll } from '@/features/drills/engine'
+import { useRun } from '@/features/drills/runStore'
+
+type BoardActionsProps = { placed: string[]; isChecked: boolean }
+
+export function BoardActions({
+  placed,
+  isChecked,
+}: BoardActionsProps): ReactElement {
+  const { t } = useTranslation()
+  const failed = useRun((state) => state.sound === 'failed')
+  if (isChecked)
+    return <Button label={t('station.results')} onPress={advance} />
+  if (failed) return <Button label={t('quiz.skip')} onPress={passAll} />
+
+  const isFull = !placed.includes('')
+  const check = (): void => submitAll(placed)
+  return (
+    <View style={styles.row}>
+      <Button
+        small
+        look="quiet"
+        label={t('quiz.dontKnow')}
+        disabled={isFull}
+        onPress={check}
+        style={styles.giveUp}
+      />
+      <Button
+        label={t('station.check')}
+        disabled={!isFull}
+        onPress={check}
+        style={styles.check}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  giveUp: { flexGrow: 1, flexShrink: 1 },
+  check: { flexGrow: 3 },
+})

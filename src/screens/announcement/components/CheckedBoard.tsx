@@ -1,0 +1,88 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import CircleX from 'lucide-react-native/icons/circle-x'
+import { Fragment, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Icon } from '@/components/Icon'
+import { Label } from '@/components/Label'
+import { Meaning } from '@/components/Meaning'
+import { themed } from '@/components/theme'
+import { CorrectionCard } from '@/features/correction/components/CorrectionCard'
+import type { Item, Run } from '@/features/drills/types'
+import type { SlotItem } from '@/features/station/utils/sheet'
+import { SlotGrid } from './SlotGrid'
+
+type CheckedBoardProps = { slots: SlotItem[]; run: Run }
+
+/** Every slot marked, with its answer; then a correction for each wrong one. */
+export function CheckedBoard({ slots, run }: CheckedBoardProps): ReactElement {
+  const { steps, answers, speed } = run
+  return (
+    <>
+      <SlotGrid
+        slots={slots}
+        renderSlot={(item, index) => (
+          <MarkedSlot
+            item={item}
+            isRight={answers[index].outcome === 'right'}
+          />
+        )}
+      />
+      {slots.map((item, index) => {
+        const { outcome, given } = answers[index]
+        return (
+          outcome === 'wrong' && (
+            <Fragment key={item.id}>
+              <Meaning
+                role="heading"
+                variant="section"
+                of={item.scene.prompt}
+              />
+              <CorrectionCard
+                item={item}
+                reply={{ format: steps[index].format, given }}
+                rate={speed}
+              />
+            </Fragment>
+          )
+        )
+      })}
+    </>
+  )
+}
+
+type MarkedSlotProps = { item: Item; isRight: boolean }
+
+function MarkedSlot({ item, isRight }: MarkedSlotProps): ReactElement {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const mark = isRight ? 'right' : 'wrong'
+  return (
+    <View style={[styles.slot, styles[mark]]}>
+      <View style={styles.mark}>
+        <Icon of={isRight ? CircleCheck : CircleX} tone={mark} size={16} />
+        <Label variant="note" bold tone={mark} style={styles.words}>
+          {t(`station.${mark}`)}
+        </Label>
+      </View>
+      <Label language="ja" variant="section">
+        {item.written}
+      </Label>
+      {item.reading !== item.written && (
+        <Label language="ja" variant="note" tone="inkSoft">
+          {item.reading}
+        </Label>
+      )}
+    </View>
+  )
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    slot: { flexGrow: 1, padding: 8, borderRadius: 10, borderWidth: 1 },
+    right: { borderColor: palette.right, backgroundColor: palette.rightWash },
+    wrong: { borderColor: palette.wrong, backgroundColor: palette.ground },
+    mark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+    words: { flex: 1 },
+  })
+)
