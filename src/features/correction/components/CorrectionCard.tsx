@@ -57,7 +57,8 @@ export function CorrectionCard({
   const verdict = t(
     `correction.verdict.${correct || given !== '' ? tone : 'unknown'}`
   )
-  const why = cause && t(`correction.cause.${cause.kind}`, cause.words)
+  const why =
+    cause && t(`correction.cause.${cause.kind}`, { replace: cause.words })
   // A price that is repeated back has the clips of the price itself.
   const spoken =
     heard && heard.clips !== answer.clips

@@ -1,10 +1,10 @@
 import type { Item, Reply, Verdict } from '@/features/drills/types'
+import { tidy } from '@/features/drills/utils/cleanTyped'
 import { judgeReply, typedKana } from '@/features/drills/utils/gradeAnswer'
 import { isValue, parseItemId } from '@/features/drills/utils/itemIds'
 import { quizScriptOf } from '@/features/drills/utils/kanaItems'
 import { optionFor } from '@/features/drills/utils/optionFor'
 import { hasRomaji } from '@/features/drills/utils/romajiToKana'
-import { tidy } from '@/features/drills/utils/cleanTyped'
 import { withoutMarks } from '@/features/drills/utils/sounds'
 import type { Correction, Difference } from '../types'
 import { markedRow, sameSpelling } from './markedRow'
@@ -17,13 +17,14 @@ const LONGEST_COMPARED = 40
 /** A kana or a word, against the kana of the learner's answer. */
 function wordDifference(item: Item, reply: Reply, kana: string): Difference {
   const reading = withoutMarks(item.reading)
-  const row = markedRow(reading, kana)
+  const spoken = { reading, speech: item.speech }
+  const row = markedRow(spoken, kana)
   if (row.differs) {
     const byEye =
       item.category === 'kana' &&
       (reply.format === 'choose' ||
         (reply.format === 'type' && !hasRomaji(tidy(reply.given))))
-    return { rows: [row], cause: soundCause(reading, kana, byEye) }
+    return { rows: [row], cause: soundCause(spoken, kana, byEye) }
   }
   if (quizScriptOf(item) !== 'katakana' || !/[ぁ-ゖ]/.test(kana))
     return { rows: [] }

@@ -1,4 +1,4 @@
-import { inScript, soundOf } from '@/features/drills/utils/sounds'
+import { inScript, soundOf, withoutMarks } from '@/features/drills/utils/sounds'
 import { splitMorae } from '@/utils/morae'
 import type { Row, Span } from '../types'
 
@@ -11,19 +11,26 @@ export interface Beat {
   sound: string
 }
 
-export type SameBeat = (a: Beat, b: Beat) => boolean
+type SameBeat = (a: Beat, b: Beat) => boolean
 
-export const sameSound: SameBeat = (a, b) =>
+const sameSound: SameBeat = (a, b) =>
   a.sound === b.sound ||
   inScript(a.text, 'hiragana') === inScript(b.text, 'hiragana')
 
 export const sameSpelling: SameBeat = (a, b) => a.text === b.text
 
-export function beatsOf(kana: string): Beat[] {
-  const sounds = splitMorae(soundOf(kana))
-  return splitMorae(kana).map((text, index) => ({
+/** Kana, with how they are pronounced if that may differ: は as わ. */
+export type Kana = string | { reading: string; speech?: string }
+
+function beatsOf(kana: Kana): Beat[] {
+  const { reading, speech = '' } =
+    typeof kana === 'string' ? { reading: kana } : kana
+  const spoken = withoutMarks(speech)
+  const sounds = soundOf(spoken.length === reading.length ? spoken : reading)
+  let end = 0
+  return splitMorae(reading).map((text) => ({
     text,
-    sound: sounds[index] ?? text,
+    sound: sounds.slice(end, (end += text.length)),
   }))
 }
 
@@ -64,7 +71,7 @@ function spansOf(beats: Beat[], isMarked: (index: number) => boolean): Span[] {
  * not alike differ as a whole, and no beat is singled out.
  */
 export function markedRow(
-  right: string,
+  right: Kana,
   yours: string,
   same: SameBeat = sameSound
 ): Required<Row> {
@@ -80,7 +87,7 @@ export function markedRow(
 
 /** What is left of two texts without their common start and end. */
 export function changeBetween(
-  right: string,
+  right: Kana,
   yours: string
 ): { before?: Beat; right: Beat[]; yours: Beat[] } {
   const [a, b] = [beatsOf(right), beatsOf(yours)]

@@ -1,7 +1,7 @@
 import { romajiOf } from '@/features/drills/utils/romajiOf'
 import { soundOf } from '@/features/drills/utils/sounds'
 import type { Cause } from '../types'
-import { type Beat, changeBetween } from './markedRow'
+import { type Beat, changeBetween, type Kana } from './markedRow'
 
 const lookAlikes = (
   'シツ ソン シン ソツ ソリ ソノ クケ クタ クワ ウワ フワ コユ コロ スヌ アマ マム チテ ナメ ルレ ' +
@@ -34,9 +34,14 @@ function swapCause(
   yours: Beat,
   byEye: boolean
 ): Cause | undefined {
+  // A particle or a long vowel is not said the way that its letter is.
+  if ([right, yours].some(({ text, sound }) => sound !== soundOf(text)))
+    return undefined
   const words = { right: right.text, yours: yours.text }
   const [ours, theirs] = [right, yours].map(({ text }) => unmarked(text))
-  if (soundOf(ours.base) === soundOf(theirs.base)) {
+  // ゔ has the mark too, but う is voiced already.
+  const base = soundOf(ours.base)
+  if (base === soundOf(theirs.base) && !base.startsWith('う')) {
     const mark = [ours.mark, theirs.mark].includes(HALF_VOICED)
       ? HALF_VOICED
       : VOICED
@@ -102,7 +107,7 @@ function glideCause(one: Beat, two: Beat[]): Cause | undefined {
  * says that the learner picked the glyphs, so that their shapes could mislead.
  */
 export function soundCause(
-  right: string,
+  right: Exclude<Kana, string>,
   yours: string,
   byEye: boolean
 ): Cause | undefined {
@@ -111,9 +116,9 @@ export function soundCause(
     case '1:1':
       return swapCause(ours[0], theirs[0], byEye)
     case '1:0':
-      return extraCause(ours[0], before, true, right)
+      return extraCause(ours[0], before, true, right.reading)
     case '0:1':
-      return extraCause(theirs[0], before, false, right)
+      return extraCause(theirs[0], before, false, right.reading)
     case '1:2':
       return glideCause(ours[0], theirs)
     case '2:1':

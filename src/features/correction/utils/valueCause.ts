@@ -54,7 +54,7 @@ function endingOf({ slot, amount, reading }: Part): string {
 
 /** What is irregular in how a part is read, if anything is. */
 function irregularity(part: Part): Cause | undefined {
-  const { slot, amount, reading } = part
+  const { slot, amount } = part
   const words = wordsOf(part)
   if (typeof slot === 'number') {
     if (!changedNumbers.includes(amount)) return undefined
@@ -62,11 +62,7 @@ function irregularity(part: Part): Cause | undefined {
     return { kind: 'soundChange', words: { ...words, digit, place } }
   }
   if (isSpecialDay(part)) return { kind: 'specialDay', words }
-  if (slot === '分')
-    return {
-      kind: 'minuteSound',
-      words: { ...words, sound: reading.slice(-2) },
-    }
+  if (slot === '分') return { kind: 'minuteSound', words }
   const sound = counterDigits[amount % 10]?.[slot]
   if (!sound) return undefined
   const digit = String(amount % 10)
@@ -74,6 +70,11 @@ function irregularity(part: Part): Cause | undefined {
     kind: 'counterReading',
     words: { ...words, counter: slot, digit, sound },
   }
+}
+
+function areOneBeatApart(right: Part, yours: Part): boolean {
+  const change = changeBetween(right.reading, yours.reading)
+  return change.right.length === 1 && change.yours.length === 1
 }
 
 /** One part taken for another of the same place or counter. */
@@ -95,8 +96,7 @@ function partCause(right: Part, yours: Part): Cause | undefined {
   if (!special && areMirrored(right.amount, yours.amount))
     return { kind: 'teenTen', words }
 
-  const change = changeBetween(right.reading, yours.reading)
-  const oneBeat = change.right.length === 1 && change.yours.length === 1
+  const oneBeat = areOneBeatApart(right, yours)
   if (oneBeat && [right, yours].every((p) => /^[いしは]ち/.test(endingOf(p))))
     return { kind: 'oneSevenEight', words }
 
@@ -174,11 +174,20 @@ function wholeCause(right: Value, yours: Value): Cause | undefined {
     : undefined
 }
 
-function gapCause({ right, yours }: PartPair): Cause | undefined {
-  if (right && !yours) return { kind: 'partDropped', words: wordsOf(right) }
-  if (right || !yours) return undefined
-  const words = { yours: yours.reading, yoursValue: yours.label }
-  return { kind: 'partAdded', words }
+/** Wrong parts, of which at least one has no partner. */
+function gapCause(wrong: PartPair[]): Cause | undefined {
+  const [right, ...moreRight] = wrong.flatMap((pair) => pair.right ?? [])
+  const [yours, ...moreYours] = wrong.flatMap((pair) => pair.yours ?? [])
+  if (moreRight.length + moreYours.length > 0) return undefined
+  if (!yours) return { kind: 'partDropped', words: wordsOf(right) }
+  if (!right) {
+    const words = { yours: yours.reading, yoursValue: yours.label }
+    return { kind: 'partAdded', words }
+  }
+  // きゅう and じゅう belong to different places.
+  return areOneBeatApart(right, yours)
+    ? { kind: 'oneBeat', words: wordsOf(right, yours) }
+    : undefined
 }
 
 /** Why one number, time or date was taken for another of its kind. */
@@ -189,8 +198,7 @@ export function valueCause(right: Value, yours: Value): Cause | undefined {
     (pair) => pair.right?.label !== pair.yours?.label
   )
   if (wrong.length > MOST_WRONG_PARTS) return undefined
-  if (wrong.some(gapCause))
-    return wrong.length === 1 ? gapCause(wrong[0]) : undefined
+  if (wrong.some((pair) => !pair.right || !pair.yours)) return gapCause(wrong)
   return wrong
     .map(
       (pair) => pair.right && pair.yours && partCause(pair.right, pair.yours)

@@ -79,6 +79,6 @@ export function unnamedDifference(
     rows: [markedRow(reading, kana)],
     cause: isAimed
       ? misreadCause(value, reading, kana)
-      : soundCause(reading, kana, false),
+      : soundCause({ reading }, kana, false),
   }
 }
