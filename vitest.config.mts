@@ -1,4 +1,8 @@
+import { createRequire } from 'node:module'
+import { presets, reactNative } from 'vitest-native'
 import { defineConfig } from 'vitest/config'
+
+const safeArea = 'react-native-safe-area-context'
 
 export default defineConfig({
   resolve: { alias: { '@': `${import.meta.dirname}/src` } },
@@ -23,6 +27,29 @@ export default defineConfig({
           expect: { poll: { timeout: 20_000 } },
         },
       },
+      ...(['ios', 'android'] as const).map((platform) => ({
+        extends: true as const,
+        plugins: [
+          // Without a list, presets would also replace navigation and FlashList.
+          reactNative({
+            platform,
+            engine: 'native',
+            presets: [presets.reanimated(), presets.worklets()],
+          }),
+        ],
+        // The copy that navigation gets from Node, or its context would not be ours.
+        resolve: {
+          alias: {
+            [safeArea]: createRequire(import.meta.url).resolve(safeArea),
+          },
+        },
+        test: {
+          name: platform,
+          include: ['tests/screens/*.test.tsx'],
+          setupFiles: 'tests/screens/support/standIns.ts',
+          testTimeout: 240_000,
+        },
+      })),
     ],
   },
 })

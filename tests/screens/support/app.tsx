@@ -1,0 +1,138 @@
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure'
+import { format } from 'node:util'
+import { DeviceEventEmitter, Dimensions } from 'react-native'
+import type { ReactTestInstance } from 'react-test-renderer'
+import { expect, onTestFinished, vi } from 'vitest'
+import type { Item } from '@/features/drills/types'
+import { itemHeard } from '../../browser/support/listener'
+import type { MemoryStorage } from '../../support/memoryStorage'
+import { connection } from './nativeSide'
+import { phone, resetPhone } from './phone'
+
+// A screen's code is compiled when it is first opened.
+configure({ asyncUtilTimeout: 15_000 })
+
+export const insets = { top: 59, bottom: 34, left: 0, right: 0 }
+
+type AppOptions = {
+  stored?: Record<string, string>
+  languageCode?: string
+  fault?: MemoryStorage['fault']
+}
+
+let faults: Set<string>
+
+export function hosts(type: string | RegExp): ReactTestInstance[] {
+  return screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === 'string' && Boolean(node.type.match(type))
+  )
+}
+
+/** Lets the app catch up. A string outside a Text would crash a phone. */
+export async function settle(ms = 0): Promise<void> {
+  await act(() => new Promise((resolve) => setTimeout(resolve, ms)))
+  for (const host of hosts(/^(?!RCT(Virtual)?Text$)/)) {
+    for (const child of host.children) {
+      if (typeof child === 'string') faults.add(`Outside a Text: "${child}"`)
+    }
+  }
+}
+
+/**
+ * Launches a fresh copy of the app, and waits for Home. The test fails on any
+ * warning, any request and any string outside a Text.
+ */
+export async function openApp({
+  stored = {},
+  languageCode = 'en',
+  fault,
+}: AppOptions = {}): Promise<void> {
+  faults = new Set()
+  const note = (...parts) => {
+    // The runner's remarks on how it loads packages say nothing about the app.
+    if (!format(parts[0]).startsWith('[vitest-native]'))
+      faults.add(format(...parts))
+  }
+  vi.spyOn(console, 'error').mockImplementation(note)
+  vi.spyOn(console, 'warn').mockImplementation(note)
+  vi.spyOn(globalThis, 'fetch').mockImplementation((url) => {
+    note('Requested', url)
+    return new Promise(() => {})
+  })
+  onTestFinished(async () => {
+    await act(vi.dynamicImportSettled)
+    screen.unmount()
+    // Its retries must not outlive the test.
+    phone.storage.fault = () => 'cut'
+    vi.restoreAllMocks()
+    expect([...faults]).toEqual([])
+  })
+
+  resetPhone()
+  phone.languageCode = languageCode
+  await phone.storage.setMany(stored)
+  if (fault) phone.storage.fault = fault
+  DeviceEventEmitter.emit('appStateDidChange', { app_state: 'active' })
+  vi.resetModules()
+  const { default: App } = await import('../../../App')
+  render(<App />)
+
+  const provider = await waitFor(() =>
+    screen.UNSAFE_getByType('RNCSafeAreaProvider')
+  )
+  const frame = { x: 0, y: 0, ...Dimensions.get('window') }
+  fireEvent(provider, 'insetsChange', { nativeEvent: { insets, frame } })
+  await screen.findByTestId('word-of-the-day')
+  await settle()
+}
+
+/** Taps the buttons in turn, each once it has appeared. */
+export async function tap(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    const [first] = await screen.findAllByRole(/button|radio/, { name })
+    fireEvent.press(first)
+    await settle()
+  }
+}
+
+export async function see(...texts: (string | RegExp)[]): Promise<void> {
+  for (const text of texts) await screen.findAllByText(text)
+  await settle()
+}
+
+/** Sends an event as a native module would. */
+export async function emit(event: string, payload?: object): Promise<void> {
+  await act(async () => DeviceEventEmitter.emit(event, payload))
+  await settle()
+}
+
+export function setConnected(isConnected: boolean): Promise<void> {
+  phone.isConnected = isConnected
+  return emit('netInfo.networkStatusDidChange', connection())
+}
+
+/** The voice's files that are playing. */
+export function playing(): string[] {
+  return hosts('Video')
+    .map(({ props }) => decodeURI(props.uri))
+    .filter((uri) => !uri.includes('/sounds/'))
+}
+
+/** What a learner with perfect ears would hear now. */
+export async function listen(): Promise<Item> {
+  await waitFor(() => expect(playing()).toHaveLength(1))
+  const [, name] = playing()[0].match(/\/(?:\d+-)?([^/]+)\.mp3$/)!
+  return itemHeard({ clips: name.split('+'), rate: 1 })
+}
+
+export async function typeAnswer(typed: string): Promise<void> {
+  fireEvent.changeText(await screen.findByPlaceholderText('Your answer'), typed)
+  await tap('Submit')
+}

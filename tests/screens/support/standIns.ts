@@ -1,0 +1,47 @@
+import { createElement, useEffect } from 'react'
+import { vi } from 'vitest'
+import { clipBytes } from '../../phone/audioStandIns'
+import { phone } from './phone'
+
+// Only what needs a device is replaced. React Native, navigation, screens,
+// safe-area-context, FlashList, svg and netinfo run their own JavaScript.
+
+vi.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: () => phone.storage,
+}))
+
+vi.mock('react-native-localize', () => ({
+  getLocales: () => [{ languageCode: phone.languageCode }],
+}))
+
+vi.mock('react-native-bootsplash', () => ({ default: { hide: vi.fn() } }))
+
+vi.mock('react-native-haptic-feedback', () => ({ trigger: vi.fn() }))
+
+vi.mock('react-native-share', () => ({
+  default: { open: vi.fn(async () => ({ success: true })) },
+}))
+
+vi.mock('@dr.pogodin/react-native-fs', () => {
+  const read = async (path) => clipBytes(path).toString('base64')
+  return {
+    CachesDirectoryPath: '/Caches',
+    MainBundlePath: '/Miminare.app',
+    readFile: read,
+    readFileAssets: read,
+    mkdir: async () => {},
+    writeFile: async () => {},
+    unlink: async () => {},
+  }
+})
+
+// A voice plays until it is unmounted. An effect ends at once.
+vi.mock('react-native-video', () => ({
+  default: function Video({ source: { uri }, onPlaybackStateChanged, onEnd }) {
+    useEffect(() => {
+      onPlaybackStateChanged({ isPlaying: true })
+      if (uri.includes('/sounds/')) onEnd()
+    }, [])
+    return createElement('Video', { uri })
+  },
+}))
