@@ -12,7 +12,7 @@ const successes: StoreOutcome[] = ['purchased', 'restored', 'ok']
 
 type ToastProps = { outcome: StoreOutcome }
 
-/** Floats just above the screen's footer, which keeps it clear of the keyboard. */
+/** Belongs in the screen's footer, where it clears the keyboard and covers no button. */
 export function Toast({ outcome }: ToastProps): ReactElement {
   const styles = useStyles()
   const message = useTranslation().t(`store.toast.${outcome}`)
@@ -35,18 +35,12 @@ export function Toast({ outcome }: ToastProps): ReactElement {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     toast: {
-      position: 'absolute',
-      bottom: '100%',
-      left: 16,
-      right: 16,
-      marginBottom: 12,
       padding: 12,
       gap: 8,
       flexDirection: 'row',
       alignItems: 'center',
       borderRadius: 10,
       borderWidth: 1,
-      pointerEvents: 'none',
     },
     right: { backgroundColor: palette.rightWash, borderColor: palette.right },
     caution: {
