@@ -1,8 +1,14 @@
 import Award from 'lucide-react-native/icons/award'
 import Share2 from 'lucide-react-native/icons/share-2'
-import { type ReactElement, useCallback, useRef, useState } from 'react'
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react'
 import { useTranslation } from 'react-i18next'
-import type { View } from 'react-native'
+import { AppState, type View } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Notice } from '@/components/Notice'
@@ -27,6 +33,13 @@ export default function CertificateScreen({
   const result = stored.value?.[date]
   const sheet = useRef<View>(null)
   const [sharing, setSharing] = useState<'idle' | 'busy' | 'failed'>('idle')
+
+  // On Android a share never settles if the chosen app gives an unusual result.
+  useEffect(() => {
+    if (sharing !== 'busy') return
+    const change = AppState.addEventListener('change', () => setSharing('idle'))
+    return () => change.remove()
+  }, [sharing])
 
   function share(): void {
     setSharing('busy')

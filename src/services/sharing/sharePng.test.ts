@@ -1,0 +1,31 @@
+import { writeFile } from '@dr.pogodin/react-native-fs'
+import Share from 'react-native-share'
+import { beforeEach, expect, test, vi } from 'vitest'
+import { sharePng } from './sharePng'
+
+vi.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/My Phone/Caches',
+  writeFile: vi.fn(),
+}))
+vi.mock('react-native-share', () => ({ default: { open: vi.fn() } }))
+beforeEach(() => void vi.resetAllMocks())
+
+test('a phone shares a file in its cache, and may cancel', async () => {
+  await sharePng('AAAA', 'card.png')
+  expect(writeFile).toHaveBeenCalledWith(
+    '/My Phone/Caches/card.png',
+    'AAAA',
+    'base64'
+  )
+  expect(Share.open).toHaveBeenCalledWith({
+    url: 'file:///My%20Phone/Caches/card.png',
+    type: 'image/png',
+    failOnCancel: false,
+  })
+})
+
+test('an older picture is not shared when the new one cannot be written', async () => {
+  vi.mocked(writeFile).mockRejectedValue(new Error('ENOSPC'))
+  await expect(sharePng('AAAA', 'card.png')).rejects.toThrow('ENOSPC')
+  expect(Share.open).not.toHaveBeenCalled()
+})

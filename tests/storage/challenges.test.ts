@@ -1,0 +1,215 @@
+import { describe, expect, test } from 'vitest'
+
+import { planDaily } from '@/features/challenges/utils/dailyRules'
+import { shiftDay } from '@/utils/days'
+import { range } from '@/utils/range'
+
+import { launch, progressIn, runOf, upTo } from '../support/launch'
+
+const today = '2027-03-01'
+const now = Date.parse(`${today}T12:05Z`)
+
+async function open(entries?: Map<string, string>) {
+  return {
+    ...(await launch(entries)),
+    ...(await import('@/features/challenges/records')),
+    ...(await import('@/features/challenges/daily')),
+    ...(await import('@/features/challenges/endless')),
+  }
+}
+
+function dailyRun(id, day, outcomeAt = (n) => (n < 8 ? 'right' : 'wrong')) {
+  const plan = planDaily(day, today)
+  return runOf(
+    id,
+    plan.steps.map(({ itemId }, n) => [itemId, outcomeAt(n)]),
+    plan
+  )
+}
+
+function endlessRun(outcomes) {
+  const played = outcomes.map((outcome, n) => [
+    `number:${1 + (n % 10)}`,
+    outcome,
+  ])
+  return runOf('endless', played, { mode: 'endless' })
+}
+
+async function playDaily(app, run, from = 0) {
+  await app.saveOpenRun(upTo(run, from))
+  for (let n = from; n < run.answers.length; n++)
+    await app.saveAnswer(upTo(run, n + 1), n)
+  await app.finishRun(run, now, (tx) => app.saveDailyResult(tx, run, now))
+}
+
+function answerEndless(app, run, n) {
+  const soFar = upTo(run, n + 1)
+  return app.saveAnswer(soFar, n, (tx) => app.saveEndlessScore(tx, soFar))
+}
+
+async function stateOf(app, date = today) {
+  const [day] = await app.loadDays([date])
+  const [revives, scores] = await app.readRecords([
+    app.revivesRecord,
+    app.scoresRecord,
+  ])
+  const streak = app.useProgress.getState().streak.current
+  return { ...day, revives, endless: scores.endless, streak }
+}
+
+/** Strikes one write, and gives the app as the learner next finds it. */
+async function disturbed(play, nth, fault) {
+  const app = await open()
+  let seen = 0
+  app.device.fault = (call) =>
+    call.writes && seen++ === nth ? fault : undefined
+  if (fault.startsWith('cut')) {
+    play(app)
+    await app.device.killed
+  } else {
+    await play(app)
+    await app.retryStorage()
+  }
+  expect(seen).toBeGreaterThan(nth)
+  return open(app.device.entries)
+}
+
+const faults = ['cut', 'cut-after', 'fail', 'fail-after']
+
+/** How many of `all` writes have landed. */
+const landed = (nth, fault, all) =>
+  ({ cut: nth, 'cut-after': nth + 1 })[fault] ?? all
+
+describe('a Daily Challenge', () => {
+  const run = dailyRun('daily', { date: today })
+  const result = { score: 8, total: 10, makeup: false, completedAt: now }
+
+  // The open run, ten answers and the finish.
+  describe.each(range(0, 11))('at write %i', (nth) => {
+    test.each(faults)('%s leaves one attempt and one revive', async (fault) => {
+      const app = await disturbed((first) => playDaily(first, run), nth, fault)
+      const writes = landed(nth, fault, 12)
+      const done = { result, openRun: undefined, revives: 4, streak: 1 }
+      if (writes < 12) {
+        expect(await stateOf(app)).toMatchObject({
+          result: undefined,
+          openRun: writes === 0 ? undefined : upTo(run, writes - 1),
+          revives: 3,
+          streak: 0,
+        })
+        await playDaily(app, run, Math.max(0, writes - 1))
+      }
+      expect(await stateOf(app)).toMatchObject(done)
+    })
+  })
+
+  test('keeps its first result, through a replay and a rival attempt', async () => {
+    const app = await open()
+    await playDaily(app, run)
+    const misses = await app.loadMisses()
+    await playDaily(
+      app,
+      dailyRun('replay', { date: today, result }, () => 'wrong')
+    )
+    expect(await app.loadMisses()).toEqual(misses)
+    await playDaily(
+      app,
+      dailyRun('rival', { date: today }, () => 'right')
+    )
+    expect(await stateOf(app)).toMatchObject({ result, revives: 4 })
+  })
+
+  test('in which nothing was heard leaves the day open', async () => {
+    const app = await open()
+    await playDaily(
+      app,
+      dailyRun('silent', { date: today }, () => 'passed')
+    )
+    expect(await stateOf(app)).toEqual({ date: today, revives: 3, streak: 0 })
+  })
+
+  test('made up earns revives up to five and no streak, until a reset', async () => {
+    const app = await open()
+    const dates = [-1, -2, -7].map((days) => shiftDay(today, days))
+    const revives = []
+    for (const date of dates) {
+      await playDaily(app, dailyRun(date, { date }))
+      const state = await stateOf(app, date)
+      expect(state).toMatchObject({ result: { makeup: true }, streak: 0 })
+      revives.push(state.revives)
+    }
+    expect(revives).toEqual([4, 5, 5])
+    await app.resetProgress()
+    expect(await stateOf(app, dates[0])).toEqual({
+      date: dates[0],
+      revives: 3,
+      streak: 0,
+    })
+  })
+
+  test('is not taken for open when storage cannot be read', async () => {
+    const app = await open()
+    await playDaily(app, run)
+    app.device.fault = () => 'fail'
+    await expect(app.loadDays([today])).rejects.toThrow('could not be read')
+  })
+})
+
+describe('an Endless run', () => {
+  const run = endlessRun(['right', 'wrong', 'right', 'wrong'])
+
+  async function play(app) {
+    for (const n of range(0, 3)) {
+      await answerEndless(app, run, n)
+      if (n === 1) await app.spendRevive(upTo(run, 2))
+    }
+    await app.finishRun(run, now)
+  }
+
+  // Two answers, the revive, two answers and the finish.
+  describe.each(range(0, 5))('at write %i', (nth) => {
+    test.each(faults)(
+      '%s keeps the score and the revives in step',
+      async (fault) => {
+        const { endless, revives } = await stateOf(
+          await disturbed(play, nth, fault)
+        )
+        const writes = landed(nth, fault, 6)
+        expect(endless?.score).toBe([undefined, 1, 1, 1, 2, 2, 2][writes])
+        expect([revives, endless?.revivesUsed ?? 0]).toEqual(
+          writes > 2 ? [2, 1] : [3, 0]
+        )
+      }
+    )
+  })
+
+  test('pays for its revive once, and gets none when there is none', async () => {
+    const app = await open()
+    await app.transact(async (tx) => tx.set(app.revivesRecord, 1))
+    const spent = [run, run, { ...run, id: 'other' }].map(app.spendRevive)
+    expect(await Promise.all(spent)).toEqual([true, true, false])
+    expect((await stateOf(app)).revives).toBe(0)
+  })
+
+  test('in which nothing was heard is not listed', async () => {
+    const app = await open()
+    await answerEndless(app, endlessRun(['passed']), 0)
+    expect((await stateOf(app)).endless).toBeUndefined()
+  })
+
+  test('writes no more for its 500th answer than for its 100th', async () => {
+    const app = await open()
+    const long = endlessRun(Array(500).fill('right'))
+    const costs = []
+    for (const n of range(0, 499)) {
+      app.device.calls.length = 0
+      await answerEndless(app, long, n)
+      if (n !== 99 && n !== 499) continue
+      const stored = progressIn(app.device.entries)
+      const keys = app.device.calls.flatMap((call) => call.keys)
+      costs.push(keys.map((key) => stored[key] ?? '').join('').length)
+    }
+    // Only the counters have gained digits.
+    expect(costs[1]).toBeLessThan(costs[0] * 1.03)
+  })
+})
