@@ -24,6 +24,7 @@ const looks = {
 type ButtonProps = {
   label: string
   onPress: () => void
+  onPressIn?: () => void
   look?: keyof typeof looks
   icon?: LucideIcon
   /** Round, with the label read by screen readers but not shown. */
@@ -38,6 +39,7 @@ type ButtonProps = {
 export function Button({
   label,
   onPress,
+  onPressIn,
   look = 'primary',
   icon,
   iconOnly,
@@ -54,6 +56,7 @@ export function Button({
       aria-label={iconOnly ? label : undefined}
       disabled={disabled}
       onPress={onPress}
+      onPressIn={onPressIn}
       testID={testID}
       style={({ pressed }) => [
         styles.button,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Clips } from '@/content/clipIds'
 import { useSettings } from '@/features/settings/settingsStore'
-import { usePlayback } from '@/services/audio'
+import { prepare, usePlayback } from '@/services/audio'
 import { Button } from './Button'
 
 type PlayButtonProps = {
@@ -25,6 +25,7 @@ export function PlayButton({ clips, name }: PlayButtonProps): ReactElement {
       look={failed ? 'danger' : status === 'playing' ? 'primary' : 'soft'}
       icon={failed ? RotateCw : Volume2}
       label={failed ? t('common.retry') : t('common.playNamed', { name })}
+      onPressIn={() => prepare(clips)}
       onPress={() =>
         void play([clips], { rate: useSettings.getState().defaultSpeed })
       }

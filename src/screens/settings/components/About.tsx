@@ -5,7 +5,7 @@ import { Label } from '@/components/Label'
 import { version } from '../../../../package.json'
 
 const credits = [
-  'Voice: Kokoro-82M by hexgrad (Apache 2.0).',
+  'Voices: Kokoro-82M by hexgrad (Apache 2.0). The customer’s voice, jm_kumo, was trained on a reading by Television Nishinippon from the Koniwa corpus (CC BY 3.0).',
   'Words checked against EDICT, by the Electronic Dictionary Research and Development Group (CC BY-SA 4.0).',
   'Pitch accents checked against UniDic (NINJAL) and Open JTalk (Nagoya Institute of Technology).',
   'Noto Sans JP (SIL Open Font License 1.1). Lucide icons (ISC).',
