@@ -10,10 +10,8 @@ import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
 import { startReview } from '@/features/drills/startDrill'
 import { categories } from '@/features/drills/types'
-import { useProgress } from '@/features/progress/progressStore'
-import { useLoaded } from '@/features/review/hooks/useLoaded'
-import { type Filter, loadReview } from '@/features/review/loadReview'
-import { useWhileFocused } from '@/utils/useWhileFocused'
+import { useReview } from '@/features/review/hooks/useReview'
+import type { Filter } from '@/features/review/loadReview'
 import { MissList } from './review/components/MissList'
 
 const ROUND_LENGTH = 30
@@ -22,14 +20,10 @@ const filters: Filter[] = ['all', ...categories]
 
 export default function ReviewScreen(): ReactElement {
   const { t } = useTranslation()
-  const version = useWhileFocused(useProgress, (state) => state.missesVersion)
-  const { value: review, retry } = useLoaded(loadReview, version)
-  const [chosen, setChosen] = useState<Filter>('all')
+  const { review, isWhole, retry } = useReview()
+  const [filter, setFilter] = useState<Filter>('all')
 
-  // A category whose last miss is cleared leaves the filter.
-  const filter = review?.lists[chosen] ? chosen : 'all'
-  const misses = review?.lists[filter]
-  if (!review || !misses) {
+  if (retry || !review?.lists.all) {
     return (
       <Screen title={t('menu.review')}>
         {retry && (
@@ -38,7 +32,7 @@ export default function ReviewScreen(): ReactElement {
             action={{ label: t('common.retry'), onPress: retry }}
           />
         )}
-        {review && (
+        {isWhole && (
           <EmptyState
             icon={CircleCheck}
             title={t('review.empty')}
@@ -49,11 +43,11 @@ export default function ReviewScreen(): ReactElement {
     )
   }
 
-  const choices = filters.flatMap((value) => {
-    const size = review.lists[value]?.length
-    const name = t(value === 'all' ? 'review.all' : `category.${value}`)
-    return size ? [{ value, label: `${name} · ${size}` }] : []
-  })
+  const misses = review.lists[filter] ?? []
+  const choices = filters.map((value) => ({
+    value,
+    label: t(value === 'all' ? 'review.all' : `category.${value}`),
+  }))
   return (
     <Screen
       list
@@ -61,6 +55,7 @@ export default function ReviewScreen(): ReactElement {
       footer={
         <Button
           label={t('review.practice')}
+          disabled={misses.length === 0}
           onPress={() => void startReview(misses.slice(0, ROUND_LENGTH))}
         />
       }
@@ -68,6 +63,15 @@ export default function ReviewScreen(): ReactElement {
       <MissList
         misses={misses}
         find={review.find}
+        empty={
+          isWhole ? (
+            <EmptyState
+              icon={CircleCheck}
+              title={t('review.noneHere')}
+              hint={t('review.noneHereHint')}
+            />
+          ) : null
+        }
         header={
           <View style={styles.header}>
             <Choices
@@ -75,12 +79,20 @@ export default function ReviewScreen(): ReactElement {
               label={t('review.filter')}
               choices={choices}
               selected={filter}
-              onSelect={setChosen}
+              onSelect={setFilter}
             />
             <Label variant="note" tone="inkSoft">
-              {misses.length > ROUND_LENGTH
-                ? t('review.ruleForMany', { n: ROUND_LENGTH })
-                : t('review.rule')}
+              {t('review.rule')}
+            </Label>
+            <Label bold testID="miss-count">
+              {isWhole
+                ? t(
+                    misses.length > ROUND_LENGTH
+                      ? 'review.sizeOfMany'
+                      : 'review.size',
+                    { n: misses.length, round: ROUND_LENGTH }
+                  )
+                : '…'}
             </Label>
           </View>
         }

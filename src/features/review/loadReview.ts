@@ -8,20 +8,18 @@ import {
   type ItemFinder,
   loadItemFinder,
 } from '@/features/drills/utils/loadItemFinder'
-import { loadMisses } from '@/features/progress/misses'
 import type { Miss } from '@/features/progress/types'
 
 export type Filter = Category | 'all'
 
 export interface Review {
-  /** The open misses under each filter that has any, newest first. */
+  /** The open misses under each filter that has any. */
   lists: Partial<Record<Filter, Miss[]>>
   find: ItemFinder
 }
 
 /** Sorts the misses once, so that a change of filter costs nothing. */
-export async function loadReview(): Promise<Review> {
-  const misses = await loadMisses()
+export async function loadReview(misses: Miss[]): Promise<Review> {
   const find = await loadItemFinder(misses.map(({ itemId }) => itemId))
   const lists: Review['lists'] = {}
   for (const miss of misses) {

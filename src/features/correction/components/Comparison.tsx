@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Label } from '@/components/Label'
 import { Meaning } from '@/components/Meaning'
-import type { Correction, Piece } from '../types'
+import type { Correction } from '../types'
+import { textOf } from '../utils/markedRow'
 import { PieceCell } from './PieceCell'
 
 /** Answers of up to this many characters fit side by side. */
 const LONGEST_BESIDE = 14
+const LONGEST_LARGE = 5
 const LARGEST_SCALE_BESIDE = 1.4
 
 type ComparisonProps = {
@@ -15,9 +17,6 @@ type ComparisonProps = {
   /** Words have a meaning worth showing; numbers and single kana have none. */
   showsMeaning: boolean
 }
-
-const textOf = (piece?: Piece): string =>
-  piece?.spans.map(({ text }) => text).join('') ?? ''
 
 /** The two answers, part by part. The learner's text is only ever shown as text. */
 export function Comparison({
@@ -54,6 +53,9 @@ export function Comparison({
         piece={row[side]}
         differs={row.differs}
         tone={tone}
+        large={[row.right, row.yours].every(
+          (piece) => !piece?.label && textOf(piece).length <= LONGEST_LARGE
+        )}
       />
     ))
   )

@@ -25,7 +25,7 @@ import { Comparison } from './Comparison'
 import { Gloss } from './Gloss'
 
 /** Longer answers are set smaller, so that they stay in view on a small phone. */
-const LONGEST_LARGE = 8
+const LONGEST_LARGE = 6
 const SLOWER_BY = 0.5
 
 type CorrectionCardProps = {
@@ -88,41 +88,41 @@ export function CorrectionCard({
     <Card testID="correction" style={styles.card}>
       <View style={[styles.verdict, styles[tone]]}>
         <Icon of={correct ? CircleCheck : CircleX} tone={tone} />
-        <Label role="heading" variant="section" tone={tone} style={styles.fill}>
+        <Label
+          role={live ? 'alert' : 'heading'}
+          variant="section"
+          tone={tone}
+          style={styles.fill}
+        >
           {verdict}
         </Label>
       </View>
       <View style={styles.body}>
-        <View role={live ? 'alert' : undefined}>
-          <View style={styles.headline}>
-            <Label
-              bold
-              language="ja"
-              variant={isLarge ? 'answer' : 'phrase'}
-              style={styles.written}
-            >
+        <View style={styles.headline}>
+          <View role={live ? 'alert' : undefined} style={styles.fill}>
+            <Label bold language="ja" variant={isLarge ? 'answer' : 'phrase'}>
               {answer.written}
             </Label>
-            <View style={styles.replays}>
+            <Gloss of={answer} readingVariant={isLarge ? 'section' : 'body'} />
+          </View>
+          <View style={styles.replays}>
+            <Button
+              iconOnly
+              look="soft"
+              icon={Volume2}
+              label={t('correction.replay')}
+              onPress={() => say(spoken, rate)}
+            />
+            {!correct && (
               <Button
                 iconOnly
                 look="soft"
-                icon={Volume2}
-                label={t('correction.replay')}
-                onPress={() => say(spoken, rate)}
+                icon={Turtle}
+                label={t('correction.replaySlowly')}
+                onPress={() => say(spoken, slowRate)}
               />
-              {!correct && (
-                <Button
-                  iconOnly
-                  look="soft"
-                  icon={Turtle}
-                  label={t('correction.replaySlowly')}
-                  onPress={() => say(spoken, slowRate)}
-                />
-              )}
-            </View>
+            )}
           </View>
-          <Gloss of={answer} readingVariant={isLarge ? 'section' : 'body'} />
         </View>
         {retry && <SoundNotice onRetry={retry} />}
         {heard && <Aside title={t('correction.heard')} of={heard} />}
@@ -185,14 +185,8 @@ const useStyles = themed((palette) =>
     wrong: { backgroundColor: palette.wrongWash },
     fill: { flex: 1 },
     body: { padding: 12, paddingTop: 8, gap: 10 },
-    headline: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: 8,
-    },
-    written: { flexGrow: 1, flexShrink: 1 },
-    replays: { flexDirection: 'row', gap: 6 },
+    headline: { flexDirection: 'row', gap: 8 },
+    replays: { gap: 6 },
     difference: {
       gap: 10,
       paddingTop: 10,

@@ -4,26 +4,27 @@ import { StyleSheet, View } from 'react-native'
 import { Label } from '@/components/Label'
 import { themed } from '@/components/theme'
 import type { Piece } from '../types'
+import { textOf } from '../utils/markedRow'
 
 type PieceCellProps = {
   piece?: Piece
   differs: boolean
   tone: 'right' | 'wrong'
+  large: boolean
 }
-
-const LONGEST_LARGE = 6
 
 /** One part of one answer. If it differs it is boxed, and its beats underlined. */
 export function PieceCell({
   piece,
   differs,
   tone,
+  large,
 }: PieceCellProps): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
   const { label, spans = [] } = piece ?? {}
-  const text = spans.map((span) => span.text).join('')
-  const variant = !label && text.length <= LONGEST_LARGE ? 'phrase' : 'body'
+  const text = textOf(piece)
+  const variant = large ? 'phrase' : 'body'
   const name = t(
     `correction.${differs ? 'differs' : 'same'}.${tone === 'right' ? 'right' : 'yours'}`,
     { part: piece ? `${label ?? ''} ${text}`.trim() : t('correction.nothing') }

@@ -1,6 +1,6 @@
 import { inScript, soundOf, withoutMarks } from '@/features/drills/utils/sounds'
 import { splitMorae } from '@/utils/morae'
-import type { Row, Span } from '../types'
+import type { Piece, Row, Span } from '../types'
 
 /** With less than this in common, what two texts share is chance. */
 const LEAST_SHARED = 1 / 3
@@ -53,6 +53,10 @@ function sharedPlaces(a: Beat[], b: Beat[], same: SameBeat): number[][] {
     else j++
   }
   return places
+}
+
+export function textOf(piece?: Piece): string {
+  return piece?.spans.map(({ text }) => text).join('') ?? ''
 }
 
 function spansOf(beats: Beat[], isMarked: (index: number) => boolean): Span[] {

@@ -6,11 +6,12 @@ import { allIds, itemOf } from '@/features/drills/utils/fixtures/allItems'
 import { aimedItem, judgeReply } from '@/features/drills/utils/gradeAnswer'
 import { soundAlikeIds } from '@/features/drills/utils/soundAlikes'
 import { createRandom, type Random } from '@/utils/random'
-import { type Cause, causeKinds, type Piece, type Row } from '../types'
+import { type Cause, causeKinds, type Row } from '../types'
 import { correctionOf } from './correctionOf'
+import { textOf } from './markedRow'
 
 // The predicates here work from ids, typed text and tables of their own, and
-// share no code with the rules that they judge.
+// share no logic with the rules that they judge.
 
 type Pair = {
   item: Item
@@ -27,7 +28,6 @@ type Pair = {
 
 const hira = (text: string) =>
   toHiragana(text, { passRomaji: true, convertLongVowelMark: false })
-const textOf = (piece?: Piece) => piece?.spans.map((s) => s.text).join('') ?? ''
 const numbersOf = (item?: Item) => (item?.id.match(/\d+/g) ?? []).map(Number)
 const amount = (label: string) => Number(label.replace(/\D/g, ''))
 const digits = (n: number) => [...String(n).padStart(5, '0')].map(Number)

@@ -6,7 +6,12 @@ import { MissRow } from '@/features/correction/components/MissRow'
 import type { ItemFinder } from '@/features/drills/utils/loadItemFinder'
 import type { Miss } from '@/features/progress/types'
 
-type MissListProps = { misses: Miss[]; find: ItemFinder; header: ReactElement }
+type MissListProps = {
+  misses: Miss[]
+  find: ItemFinder
+  header: ReactElement
+  empty: ReactElement | null
+}
 
 const keyOf = ({ itemId }: Miss): string => itemId
 
@@ -15,6 +20,7 @@ export function MissList({
   misses,
   find,
   header,
+  empty,
 }: MissListProps): ReactElement {
   const { t } = useTranslation()
   return (
@@ -22,9 +28,10 @@ export function MissList({
       testID="misses"
       data={misses}
       keyExtractor={keyOf}
-      // The newest miss belongs in view, not the row that was first before it.
+      // After a change the top of the list stays in view, not a row that moved.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
+      ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
       renderItem={({ item: { itemId, reply, rightInARow } }) => {
         const item = find(itemId)

@@ -1,0 +1,111 @@
+import type { Page } from 'playwright-core'
+import { expect, test } from 'vitest'
+import { itemOf } from '@/features/drills/utils/fixtures/allItems'
+import { buildHistory } from '../support/history'
+import { openApp } from './support/app'
+import { pressAndHear } from './support/drills'
+import {
+  button,
+  choose,
+  hear,
+  openFromMenu,
+  text,
+  typeAnswer,
+} from './support/page'
+import { storedMiss } from './support/stored'
+
+const rows = (page: Page) => page.getByTestId('miss').filter({ visible: true })
+
+async function openReview(stored?: Record<string, string>) {
+  const page = await openApp({ stored })
+  await openFromMenu(page, 'Review')
+  return page
+}
+
+/** Practises a single miss, and comes back to Review. */
+async function practise(page: Page, typed: string) {
+  await pressAndHear(page, 'Practice these')
+  await typeAnswer(page, typed)
+  await button(page, 'Next').click()
+  await button(page, 'Home').waitFor()
+  await button(page, 'Back').click()
+}
+
+test('a fresh install has no misses, and nothing to practise', async () => {
+  const page = await openReview()
+  await text(page, 'No misses yet').waitFor()
+  expect(await button(page, 'Practice these').count()).toBe(0)
+})
+
+test('acceptance 4: two right answers in Review remove the miss', async () => {
+  const page = await openReview(storedMiss('day:20', 'type'))
+  await practise(page, '20')
+  await text(page, 'One more right answer clears it').waitFor()
+  await practise(page, '20')
+  await text(page, 'No misses yet').waitFor()
+})
+
+test('a wrong answer between two right ones starts the count again, and reopens as a card', async () => {
+  const page = await openReview(storedMiss('day:20', 'type'))
+  for (const typed of ['20', '2', '20']) await practise(page, typed)
+  await text(page, 'One more right answer clears it').waitFor()
+
+  const [play] = await hear(page, () => button(page, 'Play 20日').click())
+  expect(play.clips).toEqual(itemOf('day:20').clips)
+  await page.evaluate('window.plays = []')
+  await button(page, /You answered: 2/).click()
+  expect(await page.getByTestId('cause').innerText()).toContain('ふつか')
+  expect(await page.evaluate('window.plays')).toEqual([])
+})
+
+test('the filter narrows both the list and the practice', async () => {
+  const page = await openReview({
+    ...storedMiss('day:20', 'type'),
+    ...storedMiss('hiragana:き', 'choose'),
+    ...storedMiss('vocab:withdrawn', 'choose'),
+  })
+  await text(page, 'Misses: 2').waitFor()
+  await choose(page, 'Numbers')
+  await text(page, 'No misses in this category').waitFor()
+  await choose(page, 'Time')
+  await expect
+    .poll(() => rows(page).allInnerTexts())
+    .toEqual([expect.stringContaining('20日')])
+  expect((await pressAndHear(page, 'Practice these')).id).toBe('day:20')
+  expect(await page.getByTestId('position').innerText()).toBe('1 / 1')
+})
+
+test('of 5,000 misses only a screenful is drawn, and a round asks 30', async () => {
+  const page = await openReview(
+    buildHistory({ attempts: 100, misses: 5000, now: Date.now(), seed: 1 })
+  )
+  await text(page, 'Misses: 5000 · 30 a round').waitFor()
+  await rows(page).first().hover()
+  const before = await rows(page).allInnerTexts()
+  await page.mouse.wheel(0, 20_000)
+  await expect
+    .poll(() => rows(page).allInnerTexts(), { timeout: 20_000 })
+    .not.toContain(before[0])
+  expect(await page.getByTestId('miss').count()).toBeLessThan(60)
+
+  await button(page, 'Practice these').click()
+  expect(await page.getByTestId('position').innerText()).toBe('1 / 30')
+})
+
+test('a failed read offers Retry, not the empty state', async () => {
+  const page = await openApp({ stored: storedMiss('day:20', 'type') })
+  await page.evaluate(`
+    window.realGet = IDBObjectStore.prototype.get
+    IDBObjectStore.prototype.get = () => { throw new Error('unreadable') }
+    undefined`)
+  await openFromMenu(page, 'Review')
+  const notice = page
+    .getByRole('alert')
+    .filter({ hasText: 'Your misses could not be read.' })
+  await notice.waitFor()
+  expect(await text(page, 'No misses yet').count()).toBe(0)
+
+  await page.evaluate('void (IDBObjectStore.prototype.get = window.realGet)')
+  await notice.getByRole('button').click()
+  await text(page, 'はつか').waitFor()
+})
