@@ -1,21 +1,20 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
-import { useSettings } from '@/features/settings/settingsStore'
-import { usePlaybackControls } from '@/services/audio'
+import { useChime } from '@/features/challenges/hooks/useChime'
 import { tapFeedback } from '@/services/haptics'
 
 /** One haptic, one effect and one spoken score, once the slots have been scored. */
 export function useCheckFeedback(score: number, total: number): void {
   const { t } = useTranslation()
-  const { play } = usePlaybackControls()
+  const chime = useChime()
   useEffect(() => {
     if (total === 0) return
     const verdict = score === total ? 'right' : 'wrong'
     tapFeedback(verdict)
-    if (useSettings.getState().soundEffects) void play([{ effect: verdict }])
+    void chime(verdict)
     AccessibilityInfo.announceForAccessibility(
       t('station.outcome', { score, total })
     )
-  }, [score, total, play, t])
+  }, [score, total, chime, t])
 }

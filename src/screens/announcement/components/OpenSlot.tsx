@@ -34,7 +34,10 @@ export function OpenSlot({
         <DraggableChip
           chip={chip}
           drag={drag}
-          name={t('station.filledSlot', { label, chip: chip.written })}
+          name={t('station.filledSlot', {
+            label,
+            chip: [...new Set([chip.written, chip.reading])].join(' '),
+          })}
           onPress={onPress}
         />
       </View>

@@ -1,0 +1,208 @@
+import type { Locator, Page } from 'playwright-core'
+import { expect, test } from 'vitest'
+import { announcements } from '@/content/announcements'
+import { clipIds } from '@/content/clipIds'
+import { openApp } from './support/app'
+import { button, choose, hear, openFromMenu, text } from './support/page'
+
+const announcement = announcements.find(({ slots }) => slots.length === 4)!
+const { slots } = announcement
+const lineClips = announcement.lines.map((_, line) =>
+  clipIds.announcementLine(announcement.slug, line)
+)
+const small = { viewport: { width: 320, height: 568 } }
+
+const chip = (page: Page, { written }: { written: string }) =>
+  page
+    .getByRole('group', { name: 'Chips' })
+    .getByRole('button')
+    .filter({ has: page.getByText(written, { exact: true }) })
+const slot = (page: Page, index: number) =>
+  page.getByTestId('slot').nth(index).getByRole('button')
+const holding = (page: Page, index: number, written: string) =>
+  button(
+    page,
+    new RegExp(`^${slots[index].label.en}: ${written}( |$)`)
+  ).waitFor()
+
+async function open(page: Page): Promise<void> {
+  await button(page, 'Station Info').click()
+  await text(page, announcement.title.en).click()
+}
+
+async function openPlaying(
+  options?: Parameters<typeof openApp>[0]
+): Promise<Page> {
+  const page = await openApp(options)
+  const [heard] = await hear(page, () => open(page))
+  expect(heard.clips).toEqual(lineClips)
+  return page
+}
+
+async function middleOf(target: Locator): Promise<{ x: number; y: number }> {
+  await target.click({ trial: true })
+  const { x, y, width, height } = (await target.boundingBox())!
+  return { x: x + width / 2, y: y + height / 2 }
+}
+
+async function dragByMouse(
+  page: Page,
+  source: Locator,
+  ...stops: Locator[]
+): Promise<void> {
+  const path = []
+  for (const stop of stops) path.push(await middleOf(stop))
+  const from = await middleOf(source)
+  await page.mouse.move(from.x, from.y)
+  await page.mouse.down()
+  for (const { x, y } of path) await page.mouse.move(x, y, { steps: 8 })
+  await page.mouse.up()
+}
+
+async function swipe(
+  page: Page,
+  path: { x: number; y: number }[]
+): Promise<void> {
+  const device = await page.context().newCDPSession(page)
+  for (const [index, point] of path.entries())
+    await device.send('Input.dispatchTouchEvent', {
+      type: index ? 'touchMove' : 'touchStart',
+      touchPoints: [point],
+    })
+  await device.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  })
+}
+
+async function expectMarks(
+  page: Page,
+  marks: ('Right' | 'Wrong')[]
+): Promise<void> {
+  await button(page, 'See results').waitFor()
+  const shown = await page.getByTestId('slot').allInnerTexts()
+  marks.forEach((mark, index) => {
+    expect(shown[index]).toContain(mark)
+    expect(shown[index]).toContain(slots[index].answer.written)
+  })
+}
+
+test('fills an announcement by dragging, with a chip moved and one dragged back', async () => {
+  const page = await openPlaying()
+  const [stray] = slots[0].distractors
+  await dragByMouse(page, chip(page, stray), slot(page, 0))
+  await holding(page, 0, stray.written)
+  await dragByMouse(page, slot(page, 0), slot(page, 1), slot(page, 0))
+  await holding(page, 0, stray.written)
+  await dragByMouse(page, slot(page, 0), slot(page, 3))
+  await holding(page, 3, stray.written)
+  await holding(page, 0, 'empty')
+  await dragByMouse(page, slot(page, 3), button(page, 'Play again'))
+  await holding(page, 3, 'empty')
+
+  for (const [index, { answer }] of slots.entries()) {
+    await dragByMouse(page, chip(page, answer), slot(page, index))
+    await holding(page, index, answer.written)
+  }
+  await button(page, 'Check').click()
+  await expectMarks(page, ['Right', 'Right', 'Right', 'Right'])
+  await button(page, 'See results').click()
+  await text(page, '4 / 4').waitFor()
+})
+
+test('on a small screen a finger drags chips up, and scrolls them sideways', async () => {
+  const page = await openPlaying({ ...small, hasTouch: true })
+  for (const [index, { answer }] of slots.entries()) {
+    const to = await middleOf(slot(page, index))
+    const from = await middleOf(chip(page, answer))
+    await swipe(page, [
+      from,
+      ...[20, 40, 60].map((up) => ({ ...from, y: from.y - up })),
+      to,
+    ])
+    await holding(page, index, answer.written)
+  }
+
+  const first = page
+    .getByRole('group', { name: 'Chips' })
+    .getByRole('button')
+    .first()
+  await first.scrollIntoViewIfNeeded()
+  const before = (await first.boundingBox())!
+  await swipe(
+    page,
+    [280, 240, 180, 120, 60].map((x) => ({ x, y: before.y + 20 }))
+  )
+  await expect
+    .poll(async () => (await first.boundingBox())!.x)
+    .toBeLessThan(before.x)
+})
+
+test('fills an announcement by tapping; a chip from another slot is a miss in its own words', async () => {
+  const page = await openPlaying(small)
+  const [stray] = slots[2].distractors
+  await chip(page, slots[0].answer).click()
+  await slot(page, 0).click()
+  await holding(page, 0, slots[0].answer.written)
+  await slot(page, 0).click()
+  await holding(page, 0, 'empty')
+
+  await chip(page, stray).click()
+  await slot(page, 0).click()
+  await slot(page, 3).click()
+  await chip(page, slots[3].answer).click()
+  await chip(page, slots[1].answer).dblclick()
+  expect(await button(page, 'Check').isDisabled()).toBe(true)
+  await chip(page, slots[2].answer).dblclick()
+
+  await page.evaluate('window.plays = []')
+  await button(page, 'Check').dblclick()
+  await expectMarks(page, ['Wrong', 'Right', 'Right', 'Right'])
+  expect(await page.getByTestId('correction').allInnerTexts()).toEqual([
+    expect.stringContaining(stray.written),
+  ])
+  await text(page, announcement.lines[slots[0].line].meanings.en).waitFor()
+  await page.waitForFunction('window.plays.length')
+  await button(page, 'See results').click()
+  await text(page, '3 / 4').waitFor()
+  expect(await page.evaluate('window.plays')).toEqual([
+    { clips: ['wrong'], rate: 1 },
+  ])
+  const strayShown = page.getByText(stray.written).filter({ visible: true })
+  await strayShown.waitFor()
+
+  await page.reload()
+  await openFromMenu(page, 'Review')
+  await strayShown.waitFor()
+})
+
+test('slots left empty are misses, and the speed applies to a replay', async () => {
+  const page = await openPlaying()
+  await choose(page, '0.75×')
+  const [again] = await hear(page, () => button(page, 'Play again').click())
+  expect(again).toEqual({ clips: lineClips, rate: 0.75 })
+
+  await chip(page, slots[0].answer).dblclick()
+  await button(page, 'I don’t know').click()
+  await expectMarks(page, ['Right', 'Wrong', 'Wrong', 'Wrong'])
+  await button(page, 'See results').click()
+  await text(page, '1 / 4').waitFor()
+})
+
+test('an announcement that fails to play can be retried, or skipped unscored', async () => {
+  const page = await openApp({ allowErrors: true })
+  const clips = '**/voice/announcement-*'
+  await page.route(clips, (route) => route.abort())
+  await open(page)
+  await button(page, 'Skip, not scored').click()
+  await text(page, 'Skipped because the sound did not play: 4').waitFor()
+  await text(page, '0 / 0').waitFor()
+
+  await button(page, 'Home').click()
+  await open(page)
+  await button(page, 'Retry').waitFor()
+  await page.unroute(clips)
+  const [heard] = await hear(page, () => button(page, 'Retry').click())
+  expect(heard.clips).toEqual(lineClips)
+  await button(page, 'Check').waitFor()
+})

@@ -1,0 +1,93 @@
+import type { Page } from 'playwright-core'
+import { expect, test } from 'vitest'
+import { vocabularySets } from '@/content/vocabulary'
+import { optionFor } from '@/features/drills/utils/optionFor'
+import { openApp } from './support/app'
+import { itemHeard } from './support/listener'
+import {
+  button,
+  choose,
+  hear,
+  openFromMenu,
+  text,
+  typeAnswer,
+} from './support/page'
+
+const ramen = vocabularySets.find(({ slug }) => slug === 'ramen')!
+
+async function openRamen(page: Page): Promise<void> {
+  await button(page, 'Vocabulary').click()
+  await button(page, /^Ramen/).click()
+}
+
+test('lists every set, and plays the first and last words of one', async () => {
+  const page = await openApp({ viewport: { width: 320, height: 568 } })
+  await button(page, 'Vocabulary').click()
+  for (const { title } of vocabularySets) await text(page, title.en).waitFor()
+  await button(page, /^Ramen/).click()
+
+  const list = page.getByTestId('word')
+  for (const word of [ramen.words[0], ramen.words.at(-1)!]) {
+    const play = list.getByRole('button', {
+      name: `Play ${word.written}`,
+      exact: true,
+    })
+    await list.first().waitFor()
+    await page.mouse.move(100, 300)
+    while (!(await play.isVisible())) await page.mouse.wheel(0, 200)
+    const [heard] = await hear(page, () => play.click())
+    expect(itemHeard(heard).written).toBe(word.written)
+  }
+})
+
+test.each(['Choose', 'Type', 'Respond'] as const)(
+  'finishes a vocabulary quiz by %s with no outside network',
+  async (format) => {
+    const page = await openApp()
+    await openRamen(page)
+    await button(page, 'Quiz').click()
+    await choose(page, format, '10')
+
+    for (let asked = 0; asked < 10; asked++) {
+      const [heard] = await hear(page, () =>
+        button(page, asked ? 'Next' : 'Start').click()
+      )
+      const item = itemHeard(heard)
+      expect(item.tags).toEqual(['ramen'])
+      if (format === 'Type') await typeAnswer(page, item.reading)
+      else {
+        const { written } = optionFor(
+          item,
+          format === 'Choose' ? 'choose' : 'respond'
+        )
+        await page
+          .getByTestId('option')
+          .getByText(written, { exact: true })
+          .click()
+      }
+    }
+    await button(page, 'Next').click()
+    await text(page, 'No misses').waitFor()
+    expect(await text(page, '10 / 10').count()).toBe(1)
+  }
+)
+
+test('acceptance 11: Korean meanings in vocabulary sets after changing the setting', async () => {
+  const page = await openApp()
+  await openFromMenu(page, 'Settings')
+  await page
+    .getByRole('radiogroup', { name: 'Meaning language' })
+    .getByRole('radio', { name: '한국어' })
+    .click()
+  await button(page, 'Back').click()
+  await openRamen(page)
+
+  for (const { written, meanings } of ramen.words.slice(0, 4)) {
+    const row = page
+      .getByTestId('word')
+      .filter({ has: button(page, `Play ${written}`) })
+    const shown = await row.innerText()
+    expect(shown).toContain(meanings.ko)
+    expect(shown).not.toContain(meanings.en)
+  }
+})
