@@ -8,6 +8,8 @@ export default defineConfig({
   resolve: { alias: { '@': `${import.meta.dirname}/src` } },
   test: {
     testTimeout: 60_000,
+    // Importing React Native as a module touches each of its deprecated exports.
+    onConsoleLog: (log) => !log.startsWith('ProgressBarAndroid has been'),
     projects: [
       {
         extends: true,

@@ -22,6 +22,13 @@ vi.mock('react-native-share', () => ({
   default: { open: vi.fn(async () => ({ success: true })) },
 }))
 
+vi.mock('react-native-view-shot', () => ({
+  captureRef: async (view) => {
+    if (!view.current) throw new Error('No view to capture')
+    return 'iVBORw0K'
+  },
+}))
+
 vi.mock('@dr.pogodin/react-native-fs', () => {
   const read = async (path) => clipBytes(path).toString('base64')
   return {
