@@ -7,7 +7,7 @@ import type { Beat, Cue } from './utils/cues'
 /** Of the learner's default speed. */
 const SLOW = 0.6
 /** How long the screen waits for a sound before it answers the tap anyway. */
-const REDRAW_PATIENCE_MS = 150
+const REDRAW_PATIENCE_MS = 250
 
 export interface ChartPlayer {
   start: (cue: Cue) => Promise<void>

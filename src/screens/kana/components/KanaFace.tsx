@@ -72,8 +72,7 @@ const useStyles = themed((palette) =>
     tile: {
       minWidth: 88,
       paddingHorizontal: 3,
-      paddingTop: 2,
-      paddingBottom: 6,
+      paddingBottom: 5,
       alignItems: 'center',
       borderRadius: 10,
       borderWidth: 1,

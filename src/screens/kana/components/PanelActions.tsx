@@ -86,10 +86,14 @@ export function PanelActions({
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+    actions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      rowGap: 5,
+    },
     action: {
-      flexGrow: 1,
-      minWidth: '23%',
+      minWidth: '23.6%',
       minHeight: 46,
       paddingHorizontal: 2,
       paddingTop: 3,
