@@ -108,6 +108,7 @@ const cases: [string, string, string | undefined, Format?][] = [
   ['number:7', '1', undefined],
   ['number:3600', '17', undefined],
   ['day:20', '', undefined],
+  ['example:seetaa', 'セーターあ', undefined],
 ]
 
 describe('the cause', () => {

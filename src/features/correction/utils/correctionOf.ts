@@ -7,7 +7,7 @@ import { optionFor } from '@/features/drills/utils/optionFor'
 import { hasRomaji } from '@/features/drills/utils/romajiToKana'
 import { withoutMarks } from '@/features/drills/utils/sounds'
 import type { Correction, Difference } from '../types'
-import { markedRow, sameSpelling } from './markedRow'
+import { markedRow, markedSentences, sameSpelling } from './markedRow'
 import { soundCause } from './soundCause'
 import { unnamedDifference, valueDifference } from './valueDifference'
 
@@ -38,13 +38,13 @@ function differenceOf(item: Item, reply: Reply, verdict: Verdict): Difference {
   const { named, yours } = verdict
   const { format, given } = reply
   if (item.scene)
-    return { rows: yours ? [markedRow(item.reading, yours.reading)] : [] }
+    return { rows: yours ? [markedSentences(item.reading, yours.reading)] : [] }
   // A reply to another word shows what was understood, not what was heard.
   if (item.kind === 'vocab' && format === 'respond') {
     if (!named || !yours) return { rows: [] }
     const words = { rightValue: item.written, yoursValue: named.written }
     return {
-      rows: [markedRow(optionFor(item, format).reading, yours.reading)],
+      rows: [markedSentences(optionFor(item, format).reading, yours.reading)],
       cause: { kind: 'otherReply', words },
     }
   }

@@ -70,23 +70,49 @@ function spansOf(beats: Beat[], isMarked: (index: number) => boolean): Span[] {
   return spans
 }
 
-/**
- * Two texts, with the beats marked that only one of them has. Texts that are
- * not alike differ as a whole, and no beat is singled out.
- */
+/** Texts that are not alike differ as a whole, and no beat is singled out. */
+function rowOf(sides: Beat[][], shared: number[][]): Required<Row> {
+  const longer = Math.max(sides[0].length, sides[1].length)
+  const alike = longer === 1 || shared[0].length >= longer * LEAST_SHARED
+  const [right, yours] = sides.map((beats, side) => ({
+    spans: spansOf(beats, (index) => alike && !shared[side].includes(index)),
+  }))
+  return { right, yours, differs: shared[0].length < longer }
+}
+
+/** Two texts, with the beats marked that only one of them has. */
 export function markedRow(
   right: Kana,
   yours: string,
   same: SameBeat = sameSound
 ): Required<Row> {
+  const [a, b] = [beatsOf(right), beatsOf(yours)]
+  return rowOf([a, b], sharedPlaces(a, b, same))
+}
+
+/** How many beats two texts share at their start, and then at their end. */
+function sharedEnds(a: Beat[], b: Beat[]): { head: number; tail: number } {
+  const shortest = Math.min(a.length, b.length)
+  let [head, tail] = [0, 0]
+  while (head < shortest && sameSound(a[head], b[head])) head++
+  while (
+    head + tail < shortest &&
+    sameSound(a[a.length - 1 - tail], b[b.length - 1 - tail])
+  )
+    tail++
+  return { head, tail }
+}
+
+/** Two sentences, with one stretch marked: single beats match only by chance. */
+export function markedSentences(right: string, yours: string): Row {
   const sides = [beatsOf(right), beatsOf(yours)]
-  const shared = sharedPlaces(sides[0], sides[1], same)
-  const longer = Math.max(sides[0].length, sides[1].length)
-  const alike = longer === 1 || shared[0].length >= longer * LEAST_SHARED
-  const [ours, theirs] = sides.map((beats, side) => ({
-    spans: spansOf(beats, (index) => alike && !shared[side].includes(index)),
-  }))
-  return { right: ours, yours: theirs, differs: shared[0].length < longer }
+  const { head, tail } = sharedEnds(sides[0], sides[1])
+  return rowOf(
+    sides,
+    sides.map((beats) =>
+      [...beats.keys()].filter((at) => at < head || at >= beats.length - tail)
+    )
+  )
 }
 
 /** What is left of two texts without their common start and end. */
@@ -95,14 +121,10 @@ export function changeBetween(
   yours: string
 ): { before?: Beat; right: Beat[]; yours: Beat[] } {
   const [a, b] = [beatsOf(right), beatsOf(yours)]
-  let before: Beat | undefined
-  while (a.length && b.length && sameSound(a[0], b[0])) {
-    before = a.shift()
-    b.shift()
+  const { head, tail } = sharedEnds(a, b)
+  return {
+    before: a[head - 1],
+    right: a.slice(head, a.length - tail),
+    yours: b.slice(head, b.length - tail),
   }
-  while (a.length && b.length && sameSound(a[a.length - 1], b[b.length - 1])) {
-    a.pop()
-    b.pop()
-  }
-  return { before, right: a, yours: b }
 }

@@ -28,15 +28,17 @@ function looksAlike(a: string, b: string): boolean {
   )
 }
 
+/** A particle, or the second half of a long vowel, is not said as its letter is. */
+const isSaidAsWritten = ({ text, sound }: Beat): boolean =>
+  sound === soundOf(text)
+
 /** One beat heard as another. */
 function swapCause(
   right: Beat,
   yours: Beat,
   byEye: boolean
 ): Cause | undefined {
-  // A particle or a long vowel is not said the way that its letter is.
-  if ([right, yours].some(({ text, sound }) => sound !== soundOf(text)))
-    return undefined
+  if (!isSaidAsWritten(right) || !isSaidAsWritten(yours)) return undefined
   const words = { right: right.text, yours: yours.text }
   const [ours, theirs] = [right, yours].map(({ text }) => unmarked(text))
   // ゔ has the mark too, but う is voiced already.
@@ -81,6 +83,7 @@ function extraCause(
     return { kind: dropped ? 'pauseDropped' : 'pauseAdded', words }
   if (beat.sound === 'ん')
     return { kind: dropped ? 'nasalDropped' : 'nasalAdded', words }
+  if (!isSaidAsWritten(before)) return undefined
   const vowel = soundOf(`${before.sound}ー`).slice(-1)
   if (vowel === 'ー' || beat.sound !== vowel) return undefined
   return {

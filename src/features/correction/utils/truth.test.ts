@@ -186,7 +186,7 @@ const isTrue: Record<Cause['kind'], (pair: Pair) => boolean> = {
     (p.reply.format === 'choose' || p.reply.given.includes(p.w.yours)),
   sameVowel: (p) =>
     swapped(p) &&
-    sound(p.w.right) !== sound(p.w.yours) &&
+    toRomaji(p.w.right) !== toRomaji(p.w.yours) &&
     sound(p.w.right).at(-1) === sound(p.w.yours).at(-1),
   sameConsonant: (p) =>
     swapped(p) &&
