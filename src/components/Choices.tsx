@@ -72,7 +72,7 @@ const useStyles = themed((palette) =>
       maxWidth: '100%',
       minHeight: 44,
       minWidth: 44,
-      paddingHorizontal: 9,
+      paddingHorizontal: 7,
       paddingVertical: 5,
       justifyContent: 'center',
       borderRadius: 10,
@@ -80,7 +80,7 @@ const useStyles = themed((palette) =>
       borderColor: palette.line,
     },
     checked: {
-      paddingHorizontal: 8,
+      paddingHorizontal: 6,
       paddingVertical: 4,
       borderWidth: 2,
       borderColor: palette.accentInk,

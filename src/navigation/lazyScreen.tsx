@@ -4,8 +4,7 @@ import {
   useEffect,
   useState,
 } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Notice } from '@/components/Notice'
+import { LoadFailure } from '@/components/LoadFailure'
 import { Screen } from '@/components/Screen'
 
 export type LazyScreen<Props> = ComponentType<Props> & {
@@ -26,7 +25,6 @@ export function lazyScreen<Props extends object>(
   }
 
   function Lazy(props: Props): ReactElement | null {
-    const { t } = useTranslation()
     const [state, setState] = useState(Loaded ? 'ready' : 'loading')
     useEffect(() => {
       if (state !== 'loading') return
@@ -40,13 +38,7 @@ export function lazyScreen<Props extends object>(
     if (state === 'loading') return null
     return (
       <Screen title="">
-        <Notice
-          message={t('common.screenFailed')}
-          action={{
-            label: t('common.retry'),
-            onPress: () => setState('loading'),
-          }}
-        />
+        <LoadFailure onRetry={() => setState('loading')} />
       </Screen>
     )
   }

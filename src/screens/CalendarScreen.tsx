@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
 import { Screen } from '@/components/Screen'
-import { ReadFailure } from '@/features/challenges/components/ReadFailure'
+import { LoadFailure } from '@/components/LoadFailure'
 import { useDays } from '@/features/challenges/hooks/useDays'
 import { MAKEUP_DAYS } from '@/features/challenges/utils/dailyRules'
 import {
@@ -55,7 +55,7 @@ export default function CalendarScreen({
           onPress={() => setMonth(monthAfter)}
         />
       </View>
-      {failed && <ReadFailure onRetry={reload} />}
+      {failed && <LoadFailure onRetry={reload} />}
       {days && (
         <>
           <MonthGrid

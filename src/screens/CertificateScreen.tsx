@@ -14,8 +14,8 @@ import { EmptyState } from '@/components/EmptyState'
 import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
 import { TapGuard } from '@/components/TapGuard'
-import { ReadFailure } from '@/features/challenges/components/ReadFailure'
-import { useStored } from '@/features/challenges/hooks/useStored'
+import { LoadFailure } from '@/components/LoadFailure'
+import { useLoaded } from '@/utils/useLoaded'
 import { resultsRecord } from '@/features/challenges/records'
 import type { RouteProps } from '@/navigation/types'
 import { shareView } from '@/services/sharing'
@@ -27,7 +27,7 @@ export default function CertificateScreen({
 }: RouteProps<'Certificate'>): ReactElement {
   const { t } = useTranslation()
   const { date } = route.params
-  const stored = useStored(
+  const stored = useLoaded(
     useCallback(() => readRecord(resultsRecord(date)), [date])
   )
   const result = stored.value?.[date]
@@ -68,7 +68,7 @@ export default function CertificateScreen({
         )
       }
     >
-      {stored.failed && <ReadFailure onRetry={stored.reload} />}
+      {stored.failed && <LoadFailure onRetry={stored.reload} />}
       {result && <Certificate ref={sheet} date={date} result={result} />}
       {stored.value && !result && (
         <EmptyState

@@ -8,7 +8,7 @@ import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
 import { LinkRow } from '@/components/LinkRow'
 import { Screen } from '@/components/Screen'
-import { ReadFailure } from '@/features/challenges/components/ReadFailure'
+import { LoadFailure } from '@/components/LoadFailure'
 import { useDays } from '@/features/challenges/hooks/useDays'
 import { useStanding } from '@/features/challenges/hooks/useStanding'
 import { startEndless } from '@/features/challenges/startChallenge'
@@ -40,7 +40,7 @@ export default function ChallengesScreen({
   return (
     <Screen title={t('menu.challenges')}>
       {(failed || standing.failed) && (
-        <ReadFailure
+        <LoadFailure
           onRetry={() => {
             reload()
             standing.reload()

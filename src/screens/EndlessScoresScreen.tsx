@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { Label } from '@/components/Label'
 import { Screen } from '@/components/Screen'
 import { TapGuard } from '@/components/TapGuard'
-import { ReadFailure } from '@/features/challenges/components/ReadFailure'
+import { LoadFailure } from '@/components/LoadFailure'
 import { useStanding } from '@/features/challenges/hooks/useStanding'
 import { startEndless } from '@/features/challenges/startChallenge'
 import { formatDate } from '@/i18n/formatDate'
@@ -33,7 +33,7 @@ export default function EndlessScoresScreen(): ReactElement {
         </TapGuard>
       }
     >
-      {failed && <ReadFailure onRetry={reload} />}
+      {failed && <LoadFailure onRetry={reload} />}
       {standing && runs.length === 0 && (
         <EmptyState
           icon={ListOrdered}

@@ -1,27 +1,34 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column'
-import type { ReactElement } from 'react'
+import { type ReactElement, useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/EmptyState'
 import { Figures } from '@/components/Figures'
+import { LoadFailure } from '@/components/LoadFailure'
 import { Screen } from '@/components/Screen'
 import { useProgress } from '@/features/progress/progressStore'
+import { loadStats } from '@/features/progress/stats'
 import { shownStreak } from '@/features/progress/utils/streak'
+import { useLoaded } from '@/utils/useLoaded'
 import { useToday } from '@/utils/useToday'
 import { AccuracyList } from './stats/components/AccuracyList'
 import { SessionChart } from './stats/components/SessionChart'
 import { StartButton } from './stats/components/StartButton'
-import { useStats } from './stats/hooks/useStats'
 
 export default function StatsScreen(): ReactElement {
   const { t } = useTranslation()
   const today = useToday()
-  const stats = useStats(today)
+  const {
+    value: stats,
+    failed,
+    reload,
+  } = useLoaded(useCallback(() => loadStats(today), [today]))
   const current = useProgress(({ streak }) => shownStreak(streak, today))
   const longest = useProgress(({ streak }) => streak.longest)
   const isEmpty = stats?.totalSessions === 0
 
   return (
     <Screen title={t('menu.stats')} footer={isEmpty && <StartButton />}>
+      {failed && <LoadFailure onRetry={reload} />}
       {stats && (
         <>
           <Figures

@@ -89,8 +89,11 @@ test('a failed read shows Retry, and not the empty prompt', async () => {
   }`)
   await openFromMenu(page, 'Stats')
   await page.getByRole('heading', { name: 'Stats' }).waitFor()
-  await button(page, 'Retry').waitFor()
+  const notice = page
+    .getByRole('alert')
+    .filter({ hasText: 'This could not be loaded.' })
+  await notice.waitFor()
   expect(await text(page, 'No sessions yet').count()).toBe(0)
-  await button(page, 'Retry').click()
+  await notice.getByRole('button').click()
   expect(await figure(page, 'Sessions')).toBe('15')
 })

@@ -2,7 +2,6 @@ import { newRun, startRun } from '@/features/drills/engine'
 import type { Mode } from '@/features/drills/runStore'
 import { utcDay } from '@/utils/days'
 import { EndlessStatus } from './components/EndlessStatus'
-import { ReplayStatus } from './components/ReplayStatus'
 import { ReviveOffer } from './components/ReviveOffer'
 import { loadDays, saveDailyResult } from './daily'
 import { saveEndlessScore } from './endless'
@@ -14,7 +13,7 @@ const dailyMode: Mode = {
   endScreen: 'ChallengeResult',
 }
 
-const replayMode: Mode = { endScreen: 'ChallengeResult', Status: ReplayStatus }
+const replayMode: Mode = { endScreen: 'ChallengeResult' }
 
 const endlessMode: Mode = {
   stepsAfter: stepsAhead,

@@ -9,6 +9,7 @@ const FOLDER = '/any/folder/'
 /** Builds the app as `npm run build:web` does, and serves it from a subfolder. */
 export async function serveBuild(): Promise<{
   url: string
+  folder: string
   close: () => Promise<void>
 }> {
   const outDir = mkdtempSync(join(tmpdir(), 'miminare-'))
@@ -33,6 +34,7 @@ export async function serveBuild(): Promise<{
   })
   return {
     url: server.resolvedUrls!.local[0],
+    folder: outDir,
     close: async () => {
       await server.close()
       rmSync(outDir, { recursive: true })

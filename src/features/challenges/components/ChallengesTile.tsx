@@ -7,14 +7,14 @@ import { LinkRow } from '@/components/LinkRow'
 import { readRecord } from '@/services/storage'
 import { utcDay } from '@/utils/days'
 import { useToday } from '@/utils/useToday'
-import { useStored } from '../hooks/useStored'
+import { useLoaded } from '@/utils/useLoaded'
 import { resultsRecord } from '../records'
 
 export function ChallengesTile(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday(utcDay)
-  const { value: results } = useStored(
+  const { value: results } = useLoaded(
     useCallback(() => readRecord(resultsRecord(today)), [today])
   )
   const state = results?.[today] ? 'tileDone' : 'tileOpen'

@@ -8,11 +8,12 @@ import { Label } from '@/components/Label'
 import { advance, endRun } from '@/features/drills/engine'
 import type { Run } from '@/features/drills/types'
 import { spendRevive } from '../endless'
-import { useChime } from '../hooks/useChime'
+import { useAnnouncement } from '@/utils/useAnnouncement'
+import { useChime } from '@/utils/useChime'
 import { useStanding } from '../hooks/useStanding'
 import { isFirstMiss } from '../utils/endlessRules'
 import { Pop } from './Pop'
-import { ReadFailure } from './ReadFailure'
+import { LoadFailure } from '@/components/LoadFailure'
 
 type ReviveOfferProps = { run: Run }
 
@@ -22,6 +23,7 @@ export function ReviveOffer({ run }: ReviveOfferProps): ReactElement | null {
   const chime = useChime()
   const { value: standing, failed, reload } = useStanding()
   const [isReviving, setReviving] = useState(false)
+  useAnnouncement(isReviving ? t('endless.revived') : undefined)
 
   async function revive(): Promise<void> {
     setReviving(true)
@@ -51,7 +53,7 @@ export function ReviveOffer({ run }: ReviveOfferProps): ReactElement | null {
   }
   return (
     <>
-      {failed && <ReadFailure onRetry={reload} />}
+      {failed && <LoadFailure onRetry={reload} />}
       {standing && (
         <Button
           icon={Heart}

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react'
 import { loadDays } from '../daily'
 import { startDaily } from '../startChallenge'
 import type { ChallengeDay } from '../types'
-import { useStored } from './useStored'
+import { useLoaded } from '@/utils/useLoaded'
 
 interface Days {
   days?: ChallengeDay[]
@@ -14,7 +14,7 @@ interface Days {
 
 /** What is stored about these dates, which must be a stable list. */
 export function useDays(dates: string[]): Days {
-  const stored = useStored(useCallback(() => loadDays(dates), [dates]))
+  const stored = useLoaded(useCallback(() => loadDays(dates), [dates]))
   const [startFailed, setStartFailed] = useState(false)
   return {
     days: stored.value,

@@ -1,7 +1,7 @@
 import { readRecords } from '@/services/storage'
 import { revivesRecord, scoresRecord } from '../records'
 import { ranked } from '../utils/endlessRules'
-import { type Stored, useStored } from './useStored'
+import { type Loaded, useLoaded } from '@/utils/useLoaded'
 
 interface Standing {
   revives: number
@@ -16,6 +16,6 @@ async function loadStanding(): Promise<Standing> {
   return { revives, runs, best: runs[0]?.[1].score ?? 0 }
 }
 
-export function useStanding(): Stored<Standing> {
-  return useStored(loadStanding)
+export function useStanding(): Loaded<Standing> {
+  return useLoaded(loadStanding)
 }

@@ -9,7 +9,11 @@ type SpeedDialProps = {
   onSelect: (speed: Speed) => void
 }
 
-const choices = speeds.map((value) => ({ value, label: `${value}×` }))
+const choices = speeds.map((value) => ({
+  value,
+  label: `${value}×`,
+  language: 'en' as const,
+}))
 
 export function SpeedDial({
   selected,

@@ -2,7 +2,7 @@ import type { Random } from '@/utils/random'
 import type { Answer, Format, Item, Reply, Run, Step, Verdict } from '../types'
 
 /** A pause longer than this is time away, not time spent. */
-const LONGEST_STEP_MS = 60_000
+const LONGEST_STEP_MS = 180_000
 
 export function stepFor(
   itemId: string,

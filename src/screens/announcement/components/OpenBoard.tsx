@@ -5,6 +5,7 @@ import { Label } from '@/components/Label'
 import type { ChipDrag } from '@/features/station/hooks/useChipDrag'
 import type { Board, Move } from '@/features/station/utils/board'
 import type { Sheet } from '@/features/station/utils/sheet'
+import { useAnnouncement } from '@/utils/useAnnouncement'
 import { ChipPool } from './ChipPool'
 import { OpenSlot } from './OpenSlot'
 import { SlotGrid } from './SlotGrid'
@@ -39,6 +40,9 @@ export function OpenBoard({
   const { height, fontScale } = useWindowDimensions()
   const asTray = height / fontScale < WHOLE_POOL_HEIGHT
   const isHolding = Boolean(board.chip ?? drag.lifted)
+  const hint = t(`station.${hintFor(board, asTray)}`)
+  // Only once a chip or slot is picked: on opening, the announcement is playing.
+  useAnnouncement(isHolding || board.slot !== undefined ? hint : undefined)
   return (
     <View style={styles.board}>
       <SlotGrid
@@ -55,8 +59,8 @@ export function OpenBoard({
         )}
       />
       <View style={[styles.hint, { minHeight: 36 * fontScale }]}>
-        <Label variant="note" tone="inkSoft" aria-live="polite">
-          {t(`station.${hintFor(board, asTray)}`)}
+        <Label variant="note" tone="inkSoft">
+          {hint}
         </Label>
       </View>
       <ChipPool

@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { themed } from '@/components/theme'
 import { Pop } from '@/features/challenges/components/Pop'
-import { useChime } from '@/features/challenges/hooks/useChime'
+import { useChime } from '@/utils/useChime'
 
 type HeadlineProps = { icon: LucideIcon; score: string; verdict: string }
 

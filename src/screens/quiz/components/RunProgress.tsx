@@ -10,7 +10,11 @@ type RunProgressProps = { run: Run; cursor: number }
 export function RunProgress({ run, cursor }: RunProgressProps): ReactElement {
   const { t } = useTranslation()
   const { steps, answers } = run
-  const position = Math.max(1, questionCount(steps, cursor + 1))
+  // A replay has no scored steps, so all of its steps count.
+  const scored = questionCount(steps)
+  const position = scored
+    ? Math.max(1, questionCount(steps, cursor + 1))
+    : cursor + 1
   return (
     <>
       <ProgressBar
@@ -19,7 +23,7 @@ export function RunProgress({ run, cursor }: RunProgressProps): ReactElement {
         max={steps.length}
       />
       <Label variant="note" tone="inkSoft" testID="position">
-        {`${position} / ${questionCount(steps)}`}
+        {`${position} / ${scored || steps.length}`}
       </Label>
     </>
   )

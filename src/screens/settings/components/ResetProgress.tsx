@@ -4,10 +4,12 @@ import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { Label } from '@/components/Label'
 import { resetProgress } from '@/features/progress/progressStore'
+import { useAnnouncement } from '@/utils/useAnnouncement'
 
 export function ResetProgress(): ReactElement {
   const { t } = useTranslation()
   const [state, setState] = useState<'idle' | 'asking' | 'done'>('idle')
+  useAnnouncement(state === 'done' ? t('settings.resetDone') : undefined)
 
   async function reset(): Promise<void> {
     setState('idle')
