@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto'
+import { readdirSync, readFileSync } from 'node:fs'
+import { expect, test } from 'vitest'
+import { range } from '@/utils/range'
+import { lines, type Line } from './lines'
+
+type Entry = Record<
+  'id' | 'speech' | 'role' | 'pace' | 'speaker' | 'digest',
+  string
+>
+
+const manifest = Object.fromEntries(
+  readFileSync(`${import.meta.dirname}/manifest.jsonl`, 'utf8')
+    .trim()
+    .split('\n')
+    .map((row) => JSON.parse(row) as Entry)
+    .map((entry) => [entry.id, entry])
+)
+const folder = `${import.meta.dirname}/../../assets/voice`
+const clips = new Map(
+  readdirSync(folder).map((file) => [file, readFileSync(`${folder}/${file}`)])
+)
+
+const ids = (wanted: (line: Line) => boolean) =>
+  lines.filter(wanted).map((line) => line.id)
+
+const distinct = (names: string[], key: keyof Entry) => [
+  ...new Set(names.map((name) => manifest[name]?.[key])),
+]
+
+test('each line has one clip, and no clip is orphaned', () => {
+  const names = ids(() => true).sort()
+  expect(Object.keys(manifest).sort()).toEqual(names)
+  expect([...clips.keys()].sort()).toEqual(
+    names.map((name) => `${name}.mp3`).sort()
+  )
+})
+
+test('each clip was made from what its line says now', () => {
+  const stale = ids(({ id, speech, role, pace }) => {
+    const entry = manifest[id]
+    const hash = createHash('sha256').update(clips.get(`${id}.mp3`) ?? '')
+    return !(
+      entry?.speech === speech &&
+      entry.role === role &&
+      entry.pace === pace &&
+      entry.digest === hash.digest('hex').slice(0, 12)
+    )
+  })
+  expect(stale, 'run `npm run voice`').toEqual([])
+})
+
+test('kana, examples, numbers, times and vocabulary share a speaker and a style', () => {
+  const names = ids(({ id }) =>
+    /^(kana|example|number|hour|minute|month|day|weekday|vocab)-/.test(id)
+  )
+  expect(names.length).toBeGreaterThan(900)
+  expect(distinct(names, 'speaker')).toHaveLength(1)
+  expect(distinct(names, 'pace')).toEqual(['careful'])
+})
+
+test('the two sides of a dialogue never share a speaker', () => {
+  const speakers = (role: Line['role']) =>
+    distinct(
+      ids((line) => line.id.startsWith('dialogue-') && line.role === role),
+      'speaker'
+    )
+  expect(speakers('second')).not.toEqual([])
+  for (const speaker of speakers('second')) {
+    expect(speakers('main')).not.toContain(speaker)
+  }
+})
+
+test('each clip is whole frames of one format, so that clips can be joined', () => {
+  // MPEG-2 Layer III, 48 kbit/s, 24 kHz, mono, with nothing in the bit reservoir.
+  const isFrame = (clip: Buffer, at: number) =>
+    clip.readUIntBE(at, 3) === 0xfff364 &&
+    clip[at + 3] >> 6 === 3 &&
+    clip[at + 4] === 0
+  const broken = [...clips].filter(
+    ([, clip]) =>
+      clip.length % 144 !== 0 ||
+      /Xing|Info/.test(clip.toString('latin1', 0, 24)) ||
+      !range(0, clip.length / 144 - 1).every((n) => isFrame(clip, n * 144))
+  )
+  expect(broken.map(([file]) => file)).toEqual([])
+})
+
+test('the clips take under 22 MB', () => {
+  const bytes = [...clips.values()].reduce((sum, clip) => sum + clip.length, 0)
+  expect(bytes).toBeLessThan(22_000_000)
+})

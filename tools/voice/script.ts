@@ -1,0 +1,33 @@
+// Prints what the Python side needs from the app, as JSON: every line to voice,
+// and a fixed random sample of the numbers, times and dates for the audit.
+
+import { findDrillItems } from '@/features/drills/utils/findDrillItem'
+import { isSayable, type Value } from '@/features/drills/utils/itemIds'
+import { soundAlikeIds } from '@/features/drills/utils/soundAlikes'
+import { valueItem } from '@/features/drills/utils/valueItems'
+import { createRandom } from '@/utils/random'
+import { range } from '@/utils/range'
+import { lines } from './lines'
+
+const { int } = createRandom(1)
+
+const draws: (() => Value)[] = [
+  () => ({ kind: 'number', value: int(1, 10000) }),
+  () => ({ kind: 'clock', hour: int(0, 23), minute: int(0, 59) }),
+  () => ({ kind: 'monthday', month: int(1, 12), day: int(1, 31) }),
+]
+
+const values = range(1, 600)
+  .map((turn) => draws[turn % draws.length]())
+  .filter(isSayable)
+  .slice(0, 500)
+  .map(valueItem)
+  .map((item) => ({
+    written: item.written,
+    clips: item.clips,
+    rivals: findDrillItems(soundAlikeIds(item).slice(0, 3)).map(
+      (rival) => rival.written
+    ),
+  }))
+
+process.stdout.write(JSON.stringify({ lines, values }))

@@ -1,0 +1,1 @@
+"""Makes, imports and audits the clips in assets/voice."""

@@ -1,0 +1,62 @@
+import argparse
+import sys
+from pathlib import Path
+
+from . import script
+from .audit import audit
+from .paths import CLIPS
+from .recordings import import_takes, recording_script
+from .render import render
+from .store import Refusal, Store
+
+
+def _folder(text: str) -> Path:
+    if not Path(text).is_dir():
+        raise argparse.ArgumentTypeError(f"{text} is not a folder")
+    return Path(text)
+
+
+def _arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="voice")
+    parser.set_defaults(clips=CLIPS, humans=None)
+    commands = parser.add_subparsers(dest="command", required=True)
+    commands.add_parser("render", help="render what changed, and remove orphans")
+    commands.add_parser("script", help="print a script for a speaker to read")
+    auditing = commands.add_parser("audit", help="measure the clips")
+    auditing.add_argument(
+        "humans", nargs="?", type=_folder, help="recordings to compare with"
+    )
+    auditing.add_argument(
+        "--clips", type=_folder, default=CLIPS, help="default: assets/voice"
+    )
+    importing = commands.add_parser("import", help="master and audit a speaker's takes")
+    importing.add_argument("takes", type=_folder)
+    importing.add_argument("--speaker", required=True, help="who speaks in them")
+    importing.add_argument(
+        "--clips", type=Path, default=CLIPS, help="default: assets/voice"
+    )
+    return parser.parse_args()
+
+
+def main() -> None:
+    arguments = _arguments()
+    lines, values = script.load()
+    store = Store(arguments.clips)
+    if arguments.command == "render":
+        render(lines, store)
+    elif arguments.command == "script":
+        print(recording_script(lines))
+    else:
+        if arguments.command == "import":
+            notes = import_takes(arguments.takes, arguments.speaker, lines, store)
+            print(*notes, "", sep="\n", flush=True)
+        if not any(map(store.has, lines)):
+            raise Refusal(f"{arguments.clips} holds no clip of the script.")
+        print(audit(lines, values, store, arguments.humans))
+
+
+if __name__ == "__main__":
+    try:
+        main()
+    except Refusal as refusal:
+        sys.exit(str(refusal))

@@ -1,0 +1,144 @@
+"""Measures a folder of clips, beside recordings of a native speaker if given."""
+
+import csv
+from pathlib import Path
+
+from . import audio, hearing, measures, takes, whisper, workers
+from .measures import Result, Sample, tally
+from .script import Line, Value
+from .speech import morae, sounds
+from .store import Store
+
+_TRANSCRIBED_VALUES = 200
+_WORD_GROUPS = ("kana", "example", "vocab")
+
+Results = dict[str, Result]
+
+
+def audit(
+    lines: list[Line], values: list[Value], store: Store, humans: Path | None
+) -> str:
+    """A Markdown table, then every miss of the store's clips."""
+    whisper.prepare(hearing.REPORTER)
+    samples = {
+        line: Sample(line.id, line.written, line.speech, store.read(line.id))
+        for line in lines
+        if store.has(line)
+    }
+    ours: Results = {}
+    theirs: Results = {}
+    if humans:
+        ours, theirs = _beside_humans(humans)
+    ours |= _words(
+        [each for line, each in samples.items() if line.group in _WORD_GROUPS]
+    )
+    ours |= _values(values, {each.name: each for each in samples.values()})
+    ours |= _sentences(
+        [each for line, each in samples.items() if not line.in_one_voice]
+    )
+    ours |= _signal(
+        [
+            each
+            for line, each in samples.items()
+            if line.in_one_voice and not line.goes_on
+        ],
+        list(samples.values()),
+    )
+    rows = ["| Measure | Ours | Human |", "|---|---|---|"]
+    for name, result in ours.items():
+        rows.append(
+            f"| {name} | {result.figure} | {theirs.get(name, Result('')).figure} |"
+        )
+    for name, result in ours.items():
+        if result.misses:
+            rows += ["", f"{name}:", *(f"- {miss}" for miss in result.misses)]
+    return "\n".join(rows)
+
+
+def _words(words: list[Sample]) -> Results:
+    faults = list(workers.each(hearing.word_faults, words, "Words"))
+    results = {}
+    for name, lone in (("Lone kana", True), ("Words", False)):
+        own = [
+            fault
+            for word, fault in zip(words, faults, strict=True)
+            if (len(morae(word.speech)) == 1) == lone
+        ]
+        results[f"{name} told from their neighbours"] = tally(each[1] for each in own)
+        results[f"{name} heard as themselves"] = tally(each[0] for each in own)
+    return results
+
+
+def _values(values: list[Value], samples: dict[str, Sample]) -> Results:
+    voiced = [value for value in values if all(name in samples for name in value.clips)]
+    parts = [[(name, samples[name].clip) for name in value.clips] for value in voiced]
+    jobs = [
+        (Sample(value.written, value.written, "", audio.join(clips)), value.rivals)
+        for value, clips in zip(voiced, parts, strict=True)
+    ]
+    faults = list(workers.each(hearing.value_faults, jobs, "Numbers, times and dates"))
+    return {
+        "Joins told from their neighbours": tally(each[1] for each in faults),
+        "Joins transcribed as the right value": tally(
+            each[0] for each in faults[:_TRANSCRIBED_VALUES]
+        ),
+        "Pause at a join": measures.pauses(clips for clips in parts if len(clips) == 2),
+    }
+
+
+def _sentences(sentences: list[Sample]) -> Results:
+    if not sentences:
+        return {}
+    faults, errors = zip(
+        *workers.each(hearing.sentence_errors, sentences, "Sentences"), strict=True
+    )
+    total = sum(len(morae(sentence.speech)) for sentence in sentences)
+    return {
+        "Sentences and phrases heard exactly": tally(faults),
+        "Their morae heard wrongly": Result(
+            f"{sum(errors)}/{total} ({sum(errors) / total:.1%})"
+        ),
+    }
+
+
+def _signal(words: list[Sample], everything: list[Sample]) -> Results:
+    longer = [word for word in words if len(morae(word.speech)) > 1]
+    return {
+        "Pitch falls where the dictionary says": measures.accents(longer),
+        "Length in ordinary morae": measures.beats(longer),
+        "Length contrasts the right way": measures.contrasts(words),
+        "Loudness within 1.5 dB of the median": measures.loudness(everything),
+        "No clipping, cut-off or stray sound": measures.cleanness(everything),
+        "Lead-in": measures.lead_ins(everything),
+    }
+
+
+def _human(job: tuple[Path, dict[str, str]]) -> tuple[Sample, Sample]:
+    """A recording, mastered like ours, and our first take of the same word."""
+    folder, row = job
+    parts = morae(sounds(row["reading"]))
+    accent = int(row["accent"].split(",")[0] or 0)
+    speech = "".join(parts[:accent]) + ("'" if accent else "") + "".join(parts[accent:])
+    line = Line(
+        row["written"], row["written"], row["reading"], speech, "main", "careful"
+    )
+    recorded = audio.master(audio.read(folder / "clips" / row["file"]), line.tail)
+    spoken = takes.record(line, takes.candidates(line)[0])
+    return Sample(line.id, line.written, speech, recorded), Sample(
+        line.id, line.written, speech, spoken
+    )
+
+
+def _beside_humans(folder: Path) -> tuple[Results, Results]:
+    takes.prepare()
+    index = (folder / "index.tsv").read_text(encoding="utf-8").splitlines()
+    rows = list(csv.DictReader(index, delimiter="\t"))
+    pairs = list(workers.each(_human, [(folder, row) for row in rows], "First takes"))
+    recorded, spoken = [pair[0] for pair in pairs], [pair[1] for pair in pairs]
+    with_accent = [
+        each for each, row in zip(recorded, rows, strict=True) if row["accent"]
+    ]
+    theirs = _words(recorded) | _signal(with_accent, recorded)
+    name = "The human set's texts heard as themselves, first take"
+    theirs[name] = tally(workers.each(hearing.misheard, recorded, "Human set"))
+    return {name: tally(workers.each(hearing.misheard, spoken, "First takes"))}, theirs

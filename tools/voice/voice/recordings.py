@@ -1,0 +1,122 @@
+"""A speaker's recordings: the script to read from, and the import of the takes."""
+
+import unicodedata
+from itertools import groupby
+from pathlib import Path
+
+from . import audio
+from .script import Line
+from .speech import hiragana, parse
+from .store import Refusal, Store
+
+_FORMATS = (".wav", ".mp3", ".m4a", ".flac")
+_INSTRUCTIONS = """\
+# Recording script
+
+Speak standard Tokyo Japanese in a quiet room. Save each line as its own WAV,
+MP3, M4A or FLAC file, named as in the first column, with a moment of silence
+at each end and peaks below full scale.
+
+In the last column, ＼ marks where the pitch falls, ー is a long vowel and a
+space separates accent phrases. A name that ends in -on is the first half of a
+number, time or date: say it as if the rest followed at once.
+"""
+_PACES = {
+    "careful": "slowly and clearly",
+    "easy": "a little slower than usual",
+    "natural": "at a natural pace",
+}
+
+
+def recording_script(lines: list[Line]) -> str:
+    """Markdown, with a section for each speaker and pace."""
+
+    def section(line: Line) -> tuple[str, str]:
+        return line.role, line.pace
+
+    rows = [_INSTRUCTIONS]
+    for (role, pace), group in groupby(sorted(lines, key=section), section):
+        rows += [f"## The {role} speaker, {_PACES[pace]}", ""]
+        rows += ["| File | Text | Reading | Pitch |", "|---|---|---|---|"]
+        for line in group:
+            pitch = line.speech.replace("'", "＼")
+            rows.append(f"| {line.id} | {line.written} | {line.reading} | {pitch} |")
+        rows.append("")
+    return "\n".join(rows)
+
+
+def import_takes(
+    folder: Path, speaker: str, lines: list[Line], store: Store
+) -> list[str]:
+    """Masters every take into the store, or none. Returns notes for the user."""
+    files = sorted(
+        path
+        for path in folder.rglob("*")
+        if path.suffix.lower() in _FORMATS and not path.name.startswith(".")
+    )
+    sources, faults = _match(files, lines)
+    clips = {}
+    for line, path in sources.items():
+        try:
+            clips[line] = audio.master(audio.read(path), line.tail)
+        except audio.BadTake as fault:
+            faults.append(f"{path.name}: {fault}")
+    if faults:
+        raise Refusal("\n".join([*dict.fromkeys(faults), "Nothing was imported."]))
+    if not clips:
+        raise Refusal(f"{folder} has no take that is named by a clip id or a reading.")
+    if len({line.role for line in clips}) > 1:
+        raise Refusal("These takes cover both speakers. Import each one's by itself.")
+    store.refuse_two_voices(lines, {line.id: speaker for line in clips})
+
+    for line, clip in clips.items():
+        store.put(line, clip, speaker, synthetic=False)
+    store.save()
+    unused = [path.name for path in files if path not in sources.values()]
+    missing = [
+        line.id
+        for line in lines
+        if not store.has(line) or store.entries[line.id].synthetic
+    ]
+    return [
+        f"Imported {len(clips)} clips.",
+        f"Not used ({len(unused)}): {' '.join(unused)}",
+        f"Not recorded yet ({len(missing)}): {' '.join(missing)}",
+    ]
+
+
+def _name(text: str) -> str:
+    return hiragana(unicodedata.normalize("NFKC", text)).lower().strip(" 、。?!")
+
+
+def _delivery(line: Line) -> object:
+    """Lines that agree in this can share a take. A last-mora accent is not heard."""
+    phrases = parse(line.speech)
+    accents = [each.accent for each in phrases]
+    accents[-1] %= len(phrases[-1].morae)
+    return line.role, *((each.morae, each.stop) for each in phrases), *accents
+
+
+def _match(files: list[Path], lines: list[Line]) -> tuple[dict[Line, Path], list[str]]:
+    """Each line's take, and the files whose names are ambiguous.
+
+    A take named by id comes first. One named by reading serves the other lines
+    with that reading, except the first halves, which are spoken differently.
+    """
+    named: dict[str, Path] = {}
+    faults = []
+    for path in files:
+        first = named.setdefault(_name(path.stem), path)
+        if first != path:
+            faults.append(f"{first} and {path}: two takes of one line")
+    sources = {line: named[line.id] for line in lines if line.id in named}
+    readings: dict[str, list[Line]] = {}
+    for line in lines:
+        if _name(line.reading) in named and not (line in sources or line.goes_on):
+            readings.setdefault(_name(line.reading), []).append(line)
+    for reading, fitting in readings.items():
+        if len({_delivery(line) for line in fitting}) > 1:
+            names = " or ".join(line.id for line in fitting)
+            faults.append(f"{named[reading].name}: could be {names}; name it by id")
+        sources |= dict.fromkeys(fitting, named[reading])
+    return sources, faults

@@ -1,0 +1,138 @@
+"""Speaks a line with Kokoro's sounds and the dictionary's timing and pitch."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from itertools import accumulate, pairwise
+
+import numpy as np
+from scipy.ndimage import gaussian_filter1d
+
+from . import audio, prosody
+from .kokoro import FRAME, Tensor, Voice
+from .phonemes import phonemes
+from .speech import Phrase, parse
+
+# The model mumbles the end of its input, so it reads on (…という言葉を聞いてください)
+# and only the frames of the line itself are decoded.
+_CARRIER = "to iɯ kotoba o kʲiːte kɯdasai.$"
+_VOICELESS = "kstphɕçɸʨʦ"
+# A sound starts this many seconds before the frames of its symbol.
+_EARLY = 0.055
+_LEAD_FRAMES = 9
+_TAIL_FRAMES = 5
+_SILENT_ENERGY = -9.0
+
+
+@dataclass(frozen=True)
+class Speaker:
+    voice: str
+    floor: float
+    """Hz at the end of a fall."""
+    span: float
+    """Semitones from there to an accent's peak."""
+
+
+@dataclass(frozen=True)
+class Take:
+    """What may differ between two takes of a line."""
+
+    onset: str = " "
+    """The symbol before the line, whose frames hold the first consonant."""
+    hold: int = 3
+    """How many frames that is."""
+    ending: str = ", "
+    """What leads into the carrier: a pause, or the closure of っ."""
+    stretch: float = 1.0
+    seed: int = 0
+
+
+_voice = cache(Voice)
+
+
+def speak(
+    speech: str, speaker: Speaker, beat: float, take: Take, goes_on: bool
+) -> Tensor:
+    """`beat` is the seconds of one mora; `goes_on` keeps the end from falling away."""
+    phrases = parse(speech)
+    stops = [place for place, phrase in enumerate(phrases[:-1], 1) if phrase.stop]
+    parts = [np.zeros(audio.RATE // 10, np.float32)]
+    for first, last in pairwise([0, *stops, len(phrases)]):
+        comma = phrases[last - 1].stop == "、"
+        breath = _breath(
+            phrases[first:last], speaker, beat * take.stretch, take, goes_on or comma
+        )
+        pause = round((1.6 if comma else 3) * beat * audio.RATE)
+        parts.append(np.pad(audio.trim(breath), (0, pause)))
+    return np.concatenate(parts)
+
+
+def _breath(
+    phrases: Sequence[Phrase], speaker: Speaker, beat: float, take: Take, goes_on: bool
+) -> Tensor:
+    """Speaks the phrases between two pauses."""
+    morae = [mora for phrase in phrases for mora in phrase.morae]
+    spelt = phonemes(morae)
+    for end in accumulate(len(phrase.morae) for phrase in phrases[:-1]):
+        spelt[end - 1] += " "
+    # です and ます end in a hiss, with no vowel.
+    hisses = morae[-2:] in (["で", "す"], ["ま", "す"])
+    voice = _voice(speaker.voice)
+    ending = " " if hisses else take.ending
+    own, prosody_features, sound_features = voice.read(
+        f"${take.onset}{''.join(spelt)}{ending}{_CARRIER}"
+    )
+
+    bounds = list(accumulate(map(len, spelt), initial=2))
+    shares = [np.minimum(own[start:end], 4) for start, end in pairwise(bounds)]
+    seconds = prosody.lengths(phrases, np.array([each.sum() for each in shares]), beat)
+    wanted = own.astype(float)
+    wanted[1], wanted[bounds[-1]] = take.hold, _TAIL_FRAMES + 2
+    for start, share, length in zip(bounds, shares, seconds, strict=False):
+        wanted[start : start + len(share)] = share / share.sum() * length / FRAME
+    if hisses:
+        wanted[bounds[-2] - 1 : bounds[-1]] += [1, 1, -1]
+    elif len(morae) > 1 and len(spelt[-1]) == 1:
+        # A last ー, ん or vowel fades early, which would shorten its syllable.
+        wanted[bounds[-2] - 1] += 2.5
+    starts = np.cumsum([0.5, *np.maximum(wanted, 1)]).astype(int)
+    frames = np.diff(starts)
+    own_pitch, energy = voice.predict(np.repeat(prosody_features, frames, 2))
+
+    times = (np.arange(len(energy)) + 0.5) * FRAME / 2
+    edges = starts[bounds] * FRAME - _EARLY
+    edges[-1] += 0 if hisses else 0.8 * _EARLY
+    spoken = times < edges[-1]
+    loud = spoken & (energy > energy[spoken].max() - 5)
+    audible_end = max(times[loud][-1], edges[-2] + 0.06)
+    heights = prosody.contour(phrases, np.append(edges[:-1], audible_end), goes_on)(
+        times
+    )
+    pitch = _impose(own_pitch, heights, speaker)
+    for index in np.flatnonzero([*prosody.whispered(phrases)[:-1], hisses]):
+        pitch[(times > edges[index] + 0.02) & (times < edges[index + 1] + 0.02)] = 0
+    if spelt[0][0] in _VOICELESS:
+        pitch[times < edges[0] + _EARLY] = 0
+    energy += (_SILENT_ENERGY - energy) * np.interp(
+        times - edges[-1], [-0.04, 0.12], [0, 1]
+    )
+
+    first, last = starts[2] - _LEAD_FRAMES, starts[bounds[-1]] + _TAIL_FRAMES
+    halves = slice(2 * first, 2 * last)
+    sound = np.repeat(sound_features, frames, 2)[:, :, first:last]
+    wave = voice.decode(sound, pitch[halves], energy[halves], take.seed)
+    release = np.linspace(1, 0, round(0.08 * audio.RATE)) ** 2
+    wave[-len(release) :] *= release
+    return wave
+
+
+def _impose(own: Tensor, heights: prosody.Floats, speaker: Speaker) -> Tensor:
+    """The contour in Hz, with the model's own voicing and its ripple at consonants."""
+    lowest = 0.7 * speaker.floor
+    voicing = np.clip(own / lowest, 0, 1)
+    voiced = (voicing == 1).astype(float)
+    tones = 12 * np.log2(np.maximum(own, lowest))
+    trend = gaussian_filter1d(tones * voiced, 3) / (gaussian_filter1d(voiced, 3) + 1e-9)
+    ripple = gaussian_filter1d(np.clip(tones - trend, -0.6, 0.6) * voiced, 0.7)
+    hertz = speaker.floor * 2 ** ((heights * speaker.span + ripple) / 12)
+    return np.asarray(hertz * voicing, np.float32)
