@@ -10,6 +10,12 @@ export default defineConfig({
   publicDir: fromRoot('assets'),
   cacheDir: fromRoot('node_modules/.vite'),
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
-  resolve: { alias: { '@': fromRoot('src') } },
+  resolve: {
+    alias: {
+      '@': fromRoot('src'),
+      // Its CommonJS build would bring the whole of react-native-web along.
+      'react-native-video': 'react-native-video/src/index.ts',
+    },
+  },
   build: { outDir: fromRoot('dist'), emptyOutDir: true },
 })

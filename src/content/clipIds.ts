@@ -30,8 +30,11 @@ export const clipIds = {
   reply: (slug: string): string => `reply-${slug}`,
   dialogueLine: (dialogue: string, line: number): string =>
     `dialogue-${dialogue}-${line}`,
-  dialogueOption: (dialogue: string, question: string, option: number): string =>
-    `option-${dialogue}-${question}-${option}`,
+  dialogueOption: (
+    dialogue: string,
+    question: string,
+    option: number
+  ): string => `option-${dialogue}-${question}-${option}`,
   announcementLine: (announcement: string, line: number): string =>
     `announcement-${announcement}-${line}`,
   /** Chip 0 is the slot's answer; its distractors follow. */

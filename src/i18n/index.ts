@@ -3,10 +3,10 @@ import { initReactI18next } from 'react-i18next'
 import { useSettings } from '@/features/settings/settingsStore'
 import type { Language } from '@/types/language'
 import { resolveLanguage } from './languages'
-import en from './locales/en'
-import ja from './locales/ja'
-import ko from './locales/ko'
-import zhHant from './locales/zh-Hant'
+import en from './locales/en.json'
+import ja from './locales/ja.json'
+import ko from './locales/ko.json'
+import zhHant from './locales/zh-Hant.json'
 
 // No text uses plural keys: Hermes has no Intl.PluralRules to choose among them.
 const resources: Record<Language, { translation: typeof en }> = {

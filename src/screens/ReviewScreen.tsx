@@ -6,7 +6,7 @@ import { Button } from '@/components/Button'
 import { Choices } from '@/components/Choices'
 import { EmptyState } from '@/components/EmptyState'
 import { Label } from '@/components/Label'
-import { Notice } from '@/components/Notice'
+import { LoadFailure } from '@/components/LoadFailure'
 import { Screen } from '@/components/Screen'
 import { startReview } from '@/features/drills/startDrill'
 import { categories } from '@/features/drills/types'
@@ -26,12 +26,7 @@ export default function ReviewScreen(): ReactElement {
   if (retry || !review?.lists.all) {
     return (
       <Screen title={t('menu.review')}>
-        {retry && (
-          <Notice
-            message={t('review.failed')}
-            action={{ label: t('common.retry'), onPress: retry }}
-          />
-        )}
+        {retry && <LoadFailure onRetry={retry} />}
         {isWhole && (
           <EmptyState
             icon={CircleCheck}

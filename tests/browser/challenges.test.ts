@@ -8,7 +8,13 @@ import { findItem } from '@/features/drills/utils/findItem'
 import { wrap } from '@/services/storage/envelope'
 import { openApp } from './support/app'
 import { pickOption, pressAndHear } from './support/drills'
-import { button, openFromMenu, text, typeAnswer } from './support/page'
+import {
+  relaunch,
+  button,
+  openFromMenu,
+  text,
+  typeAnswer,
+} from './support/page'
 import { storedMiss, storedSettings } from './support/stored'
 
 const today = '2027-03-10'
@@ -30,7 +36,7 @@ async function openHub(options: Parameters<typeof openApp>[0] = {}) {
 }
 
 async function reopenHub(page: Page) {
-  await page.reload()
+  await relaunch(page)
   await page.getByTestId('challenges-tile').click()
 }
 

@@ -3,7 +3,14 @@ import { buildHistory } from '../support/history'
 import { openApp } from './support/app'
 import { pickOption, pressAndHear } from './support/drills'
 import { itemHeard } from './support/listener'
-import { button, choose, hear, openFromMenu, text } from './support/page'
+import {
+  relaunch,
+  button,
+  choose,
+  hear,
+  openFromMenu,
+  text,
+} from './support/page'
 import { playToEnd } from './support/session'
 
 const evening = '2027-03-01T23:28:00Z'
@@ -53,7 +60,7 @@ test('a killed app resumes at the same question, and counts nothing twice', asyn
   item = await pressAndHear(page, 'Next')
   const before = await page.getByTestId('option').allInnerTexts()
 
-  await page.reload()
+  await relaunch(page)
   await text(page, '1 of 10 answered').waitFor()
   expect((await pressAndHear(page, 'Continue')).id).toBe(item.id)
   expect(await page.getByTestId('option').allInnerTexts()).toEqual(before)

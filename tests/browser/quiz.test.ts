@@ -3,6 +3,7 @@ import { openApp } from './support/app'
 import { pickOption, pressAndHear, startDrill } from './support/drills'
 import { itemHeard } from './support/listener'
 import {
+  relaunch,
   button,
   choose,
   hear,
@@ -31,7 +32,7 @@ test('a typed tier 4 quiz speaks, ends on Results and is still recorded after a 
   expect((await pressAndHear(page, 'Review misses')).id).toBe(missed.id)
   expect(await position(page)).toBe('1 / 1')
 
-  await page.reload()
+  await relaunch(page)
   await text(page, '1-day streak').waitFor()
   await openFromMenu(page, 'Stats')
   await text(page, /90%/).waitFor()
@@ -180,7 +181,7 @@ test('leaving mid-quiz keeps the answers given, and stops the sound', async () =
       `[...document.querySelectorAll('video')].every((v) => v.paused)`
     )
   ).toBe(true)
-  await page.reload()
+  await relaunch(page)
   await text(page, '0-day streak').waitFor()
   await openFromMenu(page, 'Review')
   await text(page, item.written).waitFor()

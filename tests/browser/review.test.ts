@@ -101,7 +101,7 @@ test('a failed read offers Retry, not the empty state', async () => {
   await openFromMenu(page, 'Review')
   const notice = page
     .getByRole('alert')
-    .filter({ hasText: 'Your misses could not be read.' })
+    .filter({ hasText: 'This could not be loaded.' })
   await notice.waitFor()
   expect(await text(page, 'No misses yet').count()).toBe(0)
 

@@ -2,7 +2,14 @@ import { expect, test } from 'vitest'
 import { buildHistory } from '../support/history'
 import { openApp } from './support/app'
 import { pickOption, startDrill } from './support/drills'
-import { button, choose, hear, openFromMenu, text } from './support/page'
+import {
+  relaunch,
+  button,
+  choose,
+  hear,
+  openFromMenu,
+  text,
+} from './support/page'
 
 test.each([
   ['ja-JP', '今日の練習'],
@@ -28,7 +35,7 @@ test('the interface language applies at once, and is kept', async () => {
   await expect
     .poll(
       async () => (
-        await page.reload(),
+        await relaunch(page),
         await page.getByTestId('word-of-the-day').innerText()
       )
     )
@@ -60,7 +67,7 @@ test('reset asks first, clears progress and keeps settings', async () => {
   await button(page, 'Reset progress').click()
   await button(page, 'Erase progress').click()
   await text(page, 'Progress was reset.').waitFor()
-  await page.reload()
+  await relaunch(page)
   await text(page, '0-day streak').waitFor()
   await text(page, /^30 questions/).waitFor()
   await openFromMenu(page, 'Review')
@@ -79,7 +86,7 @@ test('two tabs keep each other’s answers', async () => {
   ])
   await button(second, 'Next').click()
 
-  await first.reload()
+  await relaunch(first)
   await openFromMenu(first, 'Review')
   for (const { written } of [number, date]) await text(first, written).waitFor()
 })

@@ -3,7 +3,14 @@ import { expect, test } from 'vitest'
 import { announcements } from '@/content/announcements'
 import { clipIds } from '@/content/clipIds'
 import { openApp } from './support/app'
-import { button, choose, hear, openFromMenu, text } from './support/page'
+import {
+  relaunch,
+  button,
+  choose,
+  hear,
+  openFromMenu,
+  text,
+} from './support/page'
 
 const announcement = announcements.find(({ slots }) => slots.length === 4)!
 const { slots } = announcement
@@ -171,7 +178,7 @@ test('fills an announcement by tapping; a chip from another slot is a miss in it
   const strayShown = page.getByText(stray.written).filter({ visible: true })
   await strayShown.waitFor()
 
-  await page.reload()
+  await relaunch(page)
   await openFromMenu(page, 'Review')
   await strayShown.waitFor()
 })

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest'
 import { openApp } from './support/app'
 import { itemHeard } from './support/listener'
 import {
+  relaunch,
   button,
   choose,
   hear,
@@ -84,7 +85,7 @@ test('a code lasts through a restart, until local midnight', async () => {
   await text(page, 'No ads today').waitFor()
 
   await page.clock.setSystemTime('2027-03-01T23:55-08:00')
-  await page.reload()
+  await relaunch(page)
   await openFromMenu(page, 'Store')
   await text(page, 'No ads today').waitFor()
   await page.clock.setSystemTime('2027-03-02T00:00-08:00')
@@ -107,7 +108,7 @@ test('the stand-in charges nothing, and answers as it is asked to', async () => 
     await toast(page, message)
   }
 
-  await page.reload()
+  await relaunch(page)
   await openFromMenu(page, 'Store')
   await text(page, 'Ads are removed').waitFor()
   await button(page, 'Restore purchases').click()

@@ -75,3 +75,14 @@ export async function typeAnswer(page: Page, typed: string): Promise<void> {
   await page.getByRole('textbox').fill(typed)
   await button(page, 'Submit').click()
 }
+
+/** Closes the app and opens it again, once the save that may be under way has landed. */
+export async function relaunch(page: Page): Promise<void> {
+  await page.evaluate(`(async () => {
+    for (let idle = 0; idle < 3; ) {
+      await new Promise((resolve) => setTimeout(resolve, 30))
+      idle = (await navigator.locks.query()).held.length ? 0 : idle + 1
+    }
+  })()`)
+  await page.reload()
+}

@@ -4,7 +4,7 @@ import { Label } from '@/components/Label'
 import { PlayButton } from '@/components/PlayButton'
 import { themed } from '@/components/theme'
 import type { Utterance } from '@/features/drills/types'
-import { Gloss } from './Gloss'
+import { Gloss } from '@/features/drills/components/Gloss'
 
 type AsideProps = { title: string; of: Utterance }
 

@@ -22,7 +22,7 @@ import { useCardSound } from '../hooks/useCardSound'
 import { correctionOf } from '../utils/correctionOf'
 import { Aside } from './Aside'
 import { Comparison } from './Comparison'
-import { Gloss } from './Gloss'
+import { Gloss } from '@/features/drills/components/Gloss'
 
 /** Longer answers are set smaller, so that they stay in view on a small phone. */
 const LONGEST_LARGE = 6

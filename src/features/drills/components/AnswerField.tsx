@@ -12,7 +12,7 @@ import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { japaneseFontFamily, Label } from '@/components/Label'
 import { themed, usePalette } from '@/components/theme'
-import type en from '@/i18n/locales/en'
+import type en from '@/i18n/locales/en.json'
 import { hasHardwareKeyboard } from '@/services/keys'
 import type { Item } from '../types'
 import {

@@ -24,8 +24,8 @@ const rows = [
 ]
 
 const marks: [PadMark, string][] = [
-  ['voiced', '゛'],
-  ['halfVoiced', '゜'],
+  ['voiced', '○゛'],
+  ['halfVoiced', '○゜'],
   ['small', '小'],
 ]
 

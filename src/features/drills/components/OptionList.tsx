@@ -4,17 +4,25 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { Meaning } from '@/components/Meaning'
 import { themed } from '@/components/theme'
 import { usePlayback } from '@/services/audio'
 import { useShortcuts } from '@/utils/useShortcuts'
-import type { Option, Question } from '../types'
+import type { Item, Option, Question } from '../types'
 
 /** Options of up to this many characters fit two to a row on the narrowest phone. */
 const SHORT_OPTION = 6
+
+/** The main line and its aid. A kana quiz is about the kana, so its words lead with them. */
+function linesOf(
+  { written, reading }: Option,
+  { category }: Item
+): [string, string] {
+  return category === 'kana' ? [reading, written] : [written, reading]
+}
 
 type OptionListProps = {
   question: Question
@@ -32,10 +40,13 @@ export function OptionList({
 }: OptionListProps): ReactElement {
   const styles = useStyles()
   const { options, item } = question
+  const { fontScale } = useWindowDimensions()
   const isOpen = given === undefined
   const paired =
     options.length === 4 &&
-    options.every(({ written }) => written.length <= SHORT_OPTION)
+    options.every(
+      (option) => linesOf(option, item)[0].length <= SHORT_OPTION / fontScale
+    )
   useShortcuts(
     Object.fromEntries(
       isOpen ? options.map(({ id }, n) => [n + 1, () => onChoose(id)]) : []
@@ -86,12 +97,11 @@ function OptionText({
   question,
   center,
 }: OptionTextProps): ReactElement {
-  const { written, reading } = option
   const { category, kind } = question.item
+  const [main, aid] = linesOf(option, question.item)
   const isKana = kind === 'hiragana' || kind === 'katakana'
   // A number's reading is what the drill tests; a word's kanji are not.
-  const showsReading =
-    reading !== written && category !== 'number' && category !== 'time'
+  const showsAid = aid !== main && category !== 'number' && category !== 'time'
   return (
     <>
       <Label
@@ -99,11 +109,11 @@ function OptionText({
         center={center}
         variant={isKana && question.format === 'choose' ? 'answer' : 'phrase'}
       >
-        {written}
+        {main}
       </Label>
-      {showsReading && (
+      {showsAid && (
         <Label language="ja" variant="note" tone="inkSoft" center={center}>
-          {reading}
+          {aid}
         </Label>
       )}
     </>

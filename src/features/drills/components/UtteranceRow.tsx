@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Label } from '@/components/Label'
-import { Meaning } from '@/components/Meaning'
 import { PlayButton } from '@/components/PlayButton'
 import type { Utterance } from '../types'
+import { Gloss } from './Gloss'
 
 type UtteranceRowProps = { of: Utterance }
 
@@ -15,12 +15,7 @@ export function UtteranceRow({ of }: UtteranceRowProps): ReactElement {
         <Label language="ja" variant="phrase">
           {of.written}
         </Label>
-        {of.reading !== of.written && (
-          <Label language="ja" tone="inkSoft">
-            {of.reading}
-          </Label>
-        )}
-        <Meaning of={of.meanings} tone="inkSoft" />
+        <Gloss of={of} />
       </View>
       <PlayButton clips={of.clips} name={of.written} />
     </View>

@@ -1,8 +1,8 @@
 import { loadMisses } from '@/features/progress/misses'
 import { useProgress } from '@/features/progress/progressStore'
+import { useLoaded } from '@/utils/useLoaded'
 import { useWhileFocused } from '@/utils/useWhileFocused'
 import { loadReview, type Review } from '../loadReview'
-import { useLoaded } from './useLoaded'
 
 type ReviewState = {
   review?: Review
@@ -23,7 +23,7 @@ export function useReview(): ReviewState {
   return {
     review: whole.value ?? first.value,
     isWhole: whole.value !== undefined,
-    retry: whole.retry,
+    retry: whole.failed ? whole.reload : undefined,
   }
 }
 

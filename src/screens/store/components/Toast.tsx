@@ -1,11 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { themed } from '@/components/theme'
+import { useAnnouncement } from '@/utils/useAnnouncement'
 import type { StoreOutcome } from '../hooks/useStoreActions'
 
 const successes: StoreOutcome[] = ['purchased', 'restored', 'ok']
@@ -18,10 +19,7 @@ export function Toast({ outcome }: ToastProps): ReactElement {
   const message = useTranslation().t(`store.toast.${outcome}`)
   const isSuccess = successes.includes(outcome)
   const tone = isSuccess ? 'right' : 'caution'
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(message),
-    [message]
-  )
+  useAnnouncement(message)
   return (
     <View role="alert" style={[styles.toast, styles[tone]]}>
       <Icon of={isSuccess ? CircleCheck : Info} tone={tone} />

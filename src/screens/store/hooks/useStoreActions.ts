@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
-import type en from '@/i18n/locales/en'
+import type en from '@/i18n/locales/en.json'
 
 export type StoreOutcome = keyof (typeof en)['store']['toast']
 

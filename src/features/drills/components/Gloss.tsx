@@ -1,32 +1,47 @@
 import type { ReactElement } from 'react'
 import { Label, type LabelProps } from '@/components/Label'
 import { Meaning } from '@/components/Meaning'
-import type { Utterance } from '@/features/drills/types'
-import { romajiOf } from '@/features/drills/utils/romajiOf'
+import type { Utterance } from '../types'
+import { romajiOf } from '../utils/romajiOf'
 import { useSettings } from '@/features/settings/settingsStore'
 import { useMeaningLanguage } from '@/i18n/languages'
 
-type GlossProps = { of: Utterance; readingVariant?: LabelProps['variant'] }
+type GlossProps = {
+  of: Utterance
+  readingVariant?: LabelProps['variant']
+  center?: boolean
+}
 
 /** Reading, romaji and meaning, each only if it adds to what is above it. */
-export function Gloss({ of, readingVariant }: GlossProps): ReactElement {
+export function Gloss({
+  of,
+  readingVariant,
+  center,
+}: GlossProps): ReactElement {
   const showRomaji = useSettings((settings) => settings.showRomaji)
   const meaning = of.meanings[useMeaningLanguage()]
   const romaji = romajiOf(of)
-  const repeats = [of.written, of.reading, romaji].includes(meaning)
+  const repeats = [of.written, of.reading, showRomaji && romaji].includes(
+    meaning
+  )
   return (
     <>
       {of.reading !== of.written && (
-        <Label language="ja" variant={readingVariant} bold={false}>
+        <Label
+          center={center}
+          language="ja"
+          variant={readingVariant}
+          bold={false}
+        >
           {of.reading}
         </Label>
       )}
       {showRomaji && (
-        <Label language="en" tone="inkSoft">
+        <Label center={center} language="en" tone="inkSoft">
           {romaji}
         </Label>
       )}
-      {!repeats && <Meaning of={of.meanings} tone="inkSoft" />}
+      {!repeats && <Meaning center={center} of={of.meanings} tone="inkSoft" />}
     </>
   )
 }
