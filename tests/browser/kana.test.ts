@@ -206,7 +206,7 @@ describe('the kana chart', () => {
     expect(names(await press(page, 'Compare', 4))).toEqual(
       ['tsu', 'su', 'tsu', 'zu'].map((sound) => `kana-${sound}`)
     )
-    expect(names(await press(page, 'Play つ, then す', 2))).toEqual([
+    expect(names(await press(page, 'Play つ, then す su', 2))).toEqual([
       'kana-tsu',
       'kana-su',
     ])

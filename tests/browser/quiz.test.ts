@@ -83,9 +83,7 @@ test('Respond offers three replies, each playable once answered', async () => {
     .getByTestId('option')
     .getByText(`${item.written}円ですね。`, { exact: true })
     .click()
-  const [play] = await hear(page, () =>
-    button(page, /^Correct answer: /).click()
-  )
+  const [play] = await hear(page, () => button(page, /Correct answer$/).click())
   expect(itemHeard(play).id).toBe(item.id)
 })
 
@@ -185,4 +183,17 @@ test('leaving mid-quiz keeps the answers given, and stops the sound', async () =
   await text(page, '0-day streak').waitFor()
   await openFromMenu(page, 'Review')
   await text(page, item.written).waitFor()
+})
+
+test('“I don’t know” breaks a compound answer into its parts', async () => {
+  const page = await openApp({ stored: storedMiss('number:3600', 'type') })
+  await openFromMenu(page, 'Review')
+  await button(page, 'Practice these').click()
+  await button(page, 'I don’t know').click()
+  expect((await page.getByTestId('parts').innerText()).split('\n')).toEqual([
+    'さんぜん',
+    '3,000',
+    'ろっぴゃく',
+    '600',
+  ])
 })

@@ -21,6 +21,7 @@ import { speeds } from '@/types/settings'
 import { useCardSound } from '../hooks/useCardSound'
 import { correctionOf } from '../utils/correctionOf'
 import { Aside } from './Aside'
+import { Breakdown } from './Breakdown'
 import { Comparison } from './Comparison'
 import { Gloss } from '@/features/drills/components/Gloss'
 
@@ -64,6 +65,7 @@ export function CorrectionCard({
     heard && heard.clips !== answer.clips
       ? [heard.clips, answer.clips]
       : [answer.clips]
+  const isComparedByPart = correction.rows.some((row) => row.right?.label)
   const slowRate = Math.max(speeds[0], rate - SLOWER_BY)
   const isLarge = answer.written.length <= LONGEST_LARGE
 
@@ -126,6 +128,7 @@ export function CorrectionCard({
         </View>
         {retry && <SoundNotice onRetry={retry} />}
         {heard && <Aside title={t('correction.heard')} of={heard} />}
+        {!correct && !isComparedByPart && <Breakdown itemId={item.id} />}
         {!correct && given !== '' && (
           <View style={styles.difference}>
             <Comparison

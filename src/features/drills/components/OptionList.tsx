@@ -134,14 +134,13 @@ function MarkedOption({
   const styles = useStyles()
   const { t } = useTranslation()
   const { play, status } = usePlayback()
-  const name = t('common.playNamed', { name: option.written })
   const markName =
     mark && t(mark === 'right' ? 'quiz.rightOption' : 'quiz.yourOption')
   return (
     <Pressable
       role="button"
       testID="option"
-      aria-label={markName ? `${markName}: ${name}` : name}
+      accessibilityHint={t('common.playNamed', { name: option.written })}
       onPress={() => void play([option.clips], { rate })}
       style={({ pressed }) => [
         styles.option,

@@ -8,11 +8,14 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import TrainFront from 'lucide-react-native/icons/train-front'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { categories, type Category, type Topic } from '@/features/drills/types'
+
+/** What the longest title needs. With large text, a tile takes a whole row. */
+const TILE_WIDTH = 130
 
 type Tile = {
   icon: LucideIcon
@@ -32,6 +35,7 @@ const tiles: Record<Category, Tile> = {
 export function Tiles(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { fontScale } = useWindowDimensions()
   return (
     <View style={styles.grid}>
       {categories.map((category) => {
@@ -40,7 +44,7 @@ export function Tiles(): ReactElement {
         return (
           <Card
             key={category}
-            style={styles.tile}
+            style={[styles.tile, { minWidth: TILE_WIDTH * fontScale }]}
             onPress={() =>
               typeof opens === 'string'
                 ? navigation.navigate(opens)
@@ -58,5 +62,5 @@ export function Tiles(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  tile: { flexGrow: 1, minWidth: '45%', gap: 8 },
+  tile: { flexGrow: 1, flexBasis: '45%', gap: 8 },
 })

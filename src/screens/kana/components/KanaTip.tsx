@@ -67,12 +67,13 @@ function Alike({ kana, other, script, player }: AlikeProps): ReactElement {
   const showRomaji = useSettings((settings) => settings.showRomaji)
   const isLit = useChart(({ beat }) => beat?.kana === other)
   const glyph = inScript(other, script)
+  const romaji = romajiOf({ reading: other })
   return (
     <Pressable
       role="button"
       aria-label={t('kana.playPair', {
         kana: inScript(kana, script),
-        other: glyph,
+        other: showRomaji ? `${glyph} ${romaji}` : glyph,
       })}
       onPress={() =>
         void player.start({ kind: 'compare', beats: comparison(kana, [other]) })
@@ -98,7 +99,7 @@ function Alike({ kana, other, script, player }: AlikeProps): ReactElement {
           tone={isLit ? 'onAccent' : 'inkSoft'}
           style={styles.romaji}
         >
-          {romajiOf({ reading: other })}
+          {romaji}
         </Label>
       )}
     </Pressable>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Label } from '@/components/Label'
+import { Breakdown } from '@/features/correction/components/Breakdown'
 import { Gloss } from '@/features/drills/components/Gloss'
 import { UtteranceRow } from '@/features/drills/components/UtteranceRow'
 import type { Item } from '@/features/drills/types'
@@ -31,6 +32,7 @@ export function Lesson({ item }: LessonProps): ReactElement {
           readingVariant={item.scene ? 'body' : 'phrase'}
         />
       </View>
+      <Breakdown itemId={item.id} />
       {item.example && (
         <Card>
           <UtteranceRow of={item.example} />
