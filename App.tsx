@@ -1,8 +1,8 @@
+import { progressOpened } from '@/startUp'
 import '@/i18n'
 import { type ReactElement, useEffect, useMemo, useState } from 'react'
 import { StatusBar, useColorScheme } from 'react-native'
 import { SchemeContext } from '@/components/theme'
-import { openProgress } from '@/features/progress/progressStore'
 import { useSettings } from '@/features/settings/settingsStore'
 import { LanguageContext, resolveLanguage } from '@/i18n/languages'
 import { Navigation } from '@/navigation/Navigation'
@@ -11,7 +11,7 @@ import { AudioOutlet } from '@/services/audio'
 
 export default function App(): ReactElement | null {
   const [isOpen, setOpen] = useState(false)
-  useEffect(() => void openProgress().then(() => setOpen(true)), [])
+  useEffect(() => void progressOpened.then(() => setOpen(true)), [])
 
   const theme = useSettings((settings) => settings.theme)
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light'

@@ -5,6 +5,7 @@ import { themed } from './theme'
 type CardProps = ViewProps & {
   /** Makes the whole card a button. */
   onPress?: () => void
+  onPressIn?: () => void
 }
 
 export function Card({ onPress, style, ...props }: CardProps): ReactElement {

@@ -1,14 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
-import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ComponentType, type ReactElement, useMemo } from 'react'
 import BootSplash from 'react-native-bootsplash'
 import { usePalette } from '@/components/theme'
 import HomeScreen from '@/screens/HomeScreen'
 import { lazyScreens } from './lazyScreens'
 import { navigator } from './navigator'
+import { Stack } from './stack'
 import type { Routes } from './types'
-
-const Stack = createNativeStackNavigator<Routes>()
 
 export function Navigation(): ReactElement {
   const { ground } = usePalette()

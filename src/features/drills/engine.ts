@@ -35,7 +35,7 @@ export function clipsOf(
 let plays = 0
 
 /** Plays the step on screen, and gets the next one ready. */
-export async function speak(): Promise<void> {
+export async function speak(onAudible?: () => void): Promise<void> {
   const { active, sound } = getState()
   if (!active) return
   const { run, cursor, find } = active
@@ -46,6 +46,7 @@ export async function speak(): Promise<void> {
   const playing = play([clips], {
     rate: run.speed,
     onSound: () => {
+      onAudible?.()
       setState({ sound: 'playing' })
       const upcoming = clipsOf(run.steps[cursor + 1], find)
       if (upcoming) prepare(upcoming)
@@ -56,6 +57,9 @@ export async function speak(): Promise<void> {
   if (thisPlay === plays)
     setState({ sound: outcome === 'failed' ? 'failed' : 'idle' })
 }
+
+/** The longest that a run's first sound goes ahead of its screen, whose drawing would hold it up. */
+const HEAD_START_MS = 60
 
 let isStarting = false
 
@@ -83,7 +87,10 @@ export async function startRun(stored: Run, mode: Mode = {}): Promise<void> {
       return
     }
     setState({ active, sound: 'idle' })
-    void speak()
+    await new Promise<void>((resolve) => {
+      setTimeout(resolve, HEAD_START_MS)
+      void speak(resolve)
+    })
     void saveOpenRun(run)
     if (navigator.getCurrentRoute()?.name === 'Results') replaceScreen(screen)
     else navigator.navigate(screen)

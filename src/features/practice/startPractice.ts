@@ -1,7 +1,7 @@
 import { clipsOf, newRun, startRun } from '@/features/drills/engine'
 import type { Mode } from '@/features/drills/runStore'
 import type { Run, Step } from '@/features/drills/types'
-import { findDrillItem } from '@/features/drills/utils/findDrillItem'
+import { loadItemFinder } from '@/features/drills/utils/loadItemFinder'
 import { practiceSlot } from '@/features/progress/records'
 import { lazyScreens } from '@/navigation/lazyScreens'
 import { prepare } from '@/services/audio'
@@ -34,10 +34,9 @@ export async function preparePractice(
   steps: Step[],
   open?: Run
 ): Promise<void> {
-  const clips = clipsOf(
-    open ? open.steps[open.answers.length] : steps[0],
-    findDrillItem
-  )
+  const ahead = open ? open.steps.slice(open.answers.length) : steps
+  const find = await loadItemFinder(ahead.map(({ itemId }) => itemId))
+  const clips = clipsOf(ahead[0], find)
   if (clips) prepare(clips)
   await lazyScreens.Quiz.preload()
 }

@@ -35,7 +35,7 @@ export function layoutFindings(page: Page): Promise<string[]> {
       if (/\{\{|^[a-z]+\.[a-z][\w.]+$/i.test(name ?? ''))
         findings.push(`${name} is not translated`)
 
-      if (!element.matches('[dir=auto]:not(input)')) continue
+      if (!element.matches('[dir]:not(input)')) continue
       const range = document.createRange()
       range.selectNodeContents(element)
       const text = range.getBoundingClientRect()

@@ -34,7 +34,7 @@ const links = [
 
 type DrawerProps = { onClose: () => void }
 
-export function Drawer({ onClose }: DrawerProps): ReactElement {
+export default function Drawer({ onClose }: DrawerProps): ReactElement {
   const styles = useStyles()
   const { t } = useTranslation()
   const navigation = useNavigation()

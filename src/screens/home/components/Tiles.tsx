@@ -13,6 +13,7 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { categories, type Category, type Topic } from '@/features/drills/types'
+import { lazyScreens } from '@/navigation/lazyScreens'
 
 /** What the longest title needs. With large text, a tile takes a whole row. */
 const TILE_WIDTH = 130
@@ -45,6 +46,11 @@ export function Tiles(): ReactElement {
           <Card
             key={category}
             style={[styles.tile, { minWidth: TILE_WIDTH * fontScale }]}
+            onPressIn={() =>
+              void lazyScreens[
+                typeof opens === 'string' ? opens : 'QuizSetup'
+              ].preload()
+            }
             onPress={() =>
               typeof opens === 'string'
                 ? navigation.navigate(opens)
