@@ -3,7 +3,7 @@ import { rnw } from 'vite-plugin-rnw'
 
 const fromRoot = (path: string): string => `${import.meta.dirname}/${path}`
 
-export default defineConfig({
+export default defineConfig(({ command }) => ({
   root: fromRoot('web'),
   // Relative addresses let dist/ run from any folder of a static server.
   base: './',
@@ -13,8 +13,14 @@ export default defineConfig({
     rnw({
       exclude:
         /\/node_modules\/(?!react-native|@react-native|@react-navigation|@shopify)/,
-      // Importing components one by one keeps the unused ones out of start-up.
-      babel: { plugins: ['react-native-web', 'react-native-worklets/plugin'] },
+      babel: {
+        plugins: [
+          // Importing components one by one keeps the unused ones out of start-up.
+          // The dev server would find them late, and reload the page for each.
+          ...(command === 'build' ? ['react-native-web'] : []),
+          'react-native-worklets/plugin',
+        ],
+      },
     }),
   ],
   resolve: {
@@ -44,4 +50,4 @@ export default defineConfig({
       },
     },
   },
-})
+}))
