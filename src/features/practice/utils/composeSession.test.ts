@@ -7,6 +7,7 @@ import { findItem } from '@/features/drills/utils/findItem'
 import { categoryOf } from '@/features/drills/utils/itemIds'
 import { sessionLengths, startingPoints } from '@/types/settings'
 import { createRandom } from '@/utils/random'
+import { range } from '@/utils/range'
 
 import { composeSession, forecastTomorrow } from './composeSession'
 import { isLong, tiers, unitsById } from './curriculum'
@@ -231,6 +232,33 @@ describe('answers correct a wrong starting point', () => {
     const met = play(14, () => true).map((day) => day.categories)
     expect(met.slice(0, 5).flat()).toContain('vocab')
     expect(met.flat()).toContain('dialogue')
+  })
+})
+
+describe('of 20 learners who are 85% right for ten days', () => {
+  const lessonsFrom = (startingPoint) =>
+    range(1, 20).map((seed) => {
+      const random = createRandom(seed)
+      return play(10, () => random.int(0, 99) < 85, {
+        startingPoint,
+        seed,
+      }).flatMap(({ steps }) => taught(steps))
+    })
+  const taughtAny = (learners, pattern) =>
+    learners.filter((lessons) => pattern.test(lessons.join())).length
+
+  test('few readers are sent back to the letters, and words leave room for the rest', () => {
+    const learners = lessonsFrom('kana')
+    expect(taughtAny(learners, /hiragana/)).toBeLessThanOrEqual(2)
+    const lessons = learners.flat().map(categoryOf)
+    const kana = lessons.filter((category) => category === 'kana')
+    expect(kana.length / lessons.length).toBeLessThan(0.45)
+  })
+
+  test('none of the experienced is, and all meet a dialogue', () => {
+    const learners = lessonsFrom('experienced')
+    expect(taughtAny(learners, /hiragana/)).toBe(0)
+    expect(taughtAny(learners, /dialogue/)).toBe(20)
   })
 })
 

@@ -28,6 +28,8 @@ export interface SessionPlan {
 /** What a step takes on top of its audio. */
 const SECONDS_TO_ANSWER = 14
 const SECONDS_TO_READ = 4
+/** A scene's lesson plays one line of it. */
+const SECONDS_A_LINE = 6
 
 export function composeSession(given: SessionInput): SessionPlan {
   const wanted = categories.filter((each) => given.categories.includes(each))
@@ -42,8 +44,9 @@ export function composeSession(given: SessionInput): SessionPlan {
   const seconds = turns.reduce(
     (sum, { unit, role }) =>
       sum +
-      unit.seconds +
-      (role === 'teach' ? SECONDS_TO_READ : SECONDS_TO_ANSWER),
+      (role === 'teach'
+        ? Math.min(unit.seconds, SECONDS_A_LINE) + SECONDS_TO_READ
+        : unit.seconds + SECONDS_TO_ANSWER),
     0
   )
   // Things taught together stand among each other's options. Otherwise the one

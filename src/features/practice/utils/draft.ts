@@ -74,10 +74,9 @@ export function createDraft(
       const unitIds = unitIdsOf(itemId)
       const unmet = unitIds.some((id) => !(id in cards) && !isAssumed(id))
       const reason = why === 'review' && unmet ? 'fresh' : why
-      const plays = reason === 'fresh' ? 2 : 1
-      if (has(itemId) || (isLong(unit) && plays > longPlaysLeft)) return false
+      if (has(itemId) || (isLong(unit) && longPlaysLeft < 1)) return false
 
-      if (isLong(unit)) longPlaysLeft -= plays
+      if (isLong(unit)) longPlaysLeft--
       for (const id of unitIds) covered.add(id)
       const format = reason === 'review' ? formatOf(unit) : unit.formats[0]
       choices.push({ itemId, unit, format, reason })

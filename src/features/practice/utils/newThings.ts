@@ -8,6 +8,7 @@ import type { SessionInput } from './sessionInput'
 /** The most new things that a beginner meets at a sitting. */
 const BEGINNER_LIMIT = 10
 const FIRST_ROW = 5
+const WORDS_TO_TELL = 3
 /** How many turns kana get for each one of another category, by level. */
 const KANA_TURNS = [3, 2, 1]
 
@@ -37,9 +38,16 @@ export function unmetUnits(
     const unmet = units.filter((unit) => !(unit.id in cards))
     queues.set(category, [...(queues.get(category) ?? []), ...unmet])
   }
+  // Once a few example words have shown that the learner reads, they can wait.
+  const kana = from.filter((tier) => tier.category === 'kana')
+  const isReader =
+    kana.every((tier) => tier.level > 0) &&
+    kana.flatMap(({ units }) => units.filter(({ id }) => id in cards)).length >=
+      WORDS_TO_TELL
+  const kanaTurns = isReader ? 1 : KANA_TURNS[level]
   const turns = random.shuffle(
     [...queues].flatMap(([category, queue]) =>
-      Array<Unit[]>(category === 'kana' ? KANA_TURNS[level] : 1).fill(queue)
+      Array<Unit[]>(category === 'kana' ? kanaTurns : 1).fill(queue)
     )
   )
   const opensWithKana = level === 0 && !(tiers[0].units[0].id in cards)

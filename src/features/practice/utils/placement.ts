@@ -17,21 +17,35 @@ export interface Placement {
 const cardsIn = (within: Tier[], cards: Cards): Card[] =>
   within.flatMap((tier) => tier.units.flatMap((unit) => cards[unit.id] ?? []))
 
-/**
- * The share of cards missed in their first three answers. Later practice does
- * not change it, so a corrected level does not swing back.
- */
-const stumbles = (met: Card[]): number =>
-  met.filter((card) => card.firstMiss > 0 && card.firstMiss <= 3).length /
-  met.length
+const EARLY_ANSWERS = 3
 
-const struggles = (met: Card[]): boolean =>
-  met.length >= 3 && stumbles(met) > 0.55
+/**
+ * The share of misses among the cards' first three answers, up to each card's
+ * first miss. Later practice does not change it, so a corrected level does not
+ * swing back.
+ */
+function stumbles(met: Card[]): number {
+  const missed = met.filter(
+    ({ firstMiss }) => firstMiss > 0 && firstMiss <= EARLY_ANSWERS
+  )
+  const answers = met.reduce(
+    (sum, { firstMiss, asked }) =>
+      sum + Math.min(firstMiss || asked, EARLY_ANSWERS),
+    0
+  )
+  return missed.length / answers
+}
+
+/** Whether more than `share` is missed, by a margin that one slip cannot make. */
+const missesOver = (met: Card[], share: number): boolean =>
+  met.length >= 3 && stumbles(met) > share + 0.5 / met.length
+
+const struggles = (met: Card[]): boolean => missesOver(met, 0.35)
 
 const breezes = (met: Card[], answers: number): boolean =>
   met.length >= answers / 2 &&
   met.reduce((sum, card) => sum + card.asked, 0) >= answers &&
-  stumbles(met) <= 0.07
+  stumbles(met) <= 0.04
 
 const cardsAt = (level: Level, cards: Cards, within = tiers): Card[] =>
   cardsIn(
@@ -45,11 +59,11 @@ function readsKana(cards: Cards, startingPoint: StartingPoint): boolean {
   const words = cardsAt(1, cards, kana)
   // The experienced spell no words at first, so their other answers must tell.
   const advanced = startingPoint === 'experienced' ? cardsAt(2, cards) : []
-  const guessing = struggles(advanced) && stumbles(advanced) > 0.7
+  const guessing = missesOver(advanced, 0.55)
   return (
     startingPoint !== 'new' &&
     !struggles(cardsAt(0, cards, kana)) &&
-    !(words.length >= 3 ? struggles(words) : guessing)
+    !(words.length >= 3 ? missesOver(words, 0.45) : guessing)
   )
 }
 
@@ -63,8 +77,7 @@ function levelOf(cards: Cards, startingPoint: StartingPoint): Level {
 
 /** Misses in a tier show that it is not known after all. */
 function isDoubted(tier: Tier, cards: Cards): boolean {
-  const met = cardsIn([tier], cards)
-  return met.length >= 3 && stumbles(met) > 0.35
+  return missesOver(cardsIn([tier], cards), 0.2)
 }
 
 function isMastered(tier: Tier, cards: Cards): boolean {
