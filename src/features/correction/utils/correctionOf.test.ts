@@ -35,6 +35,7 @@ describe('the difference', () => {
 
   test.each([
     ['number:3605', '3600', ['[ご]', undefined]],
+    ['number:9', '10', ['[きゅ]う', '[じゅ]う']],
     ['day:4', '8', ['よ[っ]か', 'よ[う]か']],
     ['number:3000', 'sansen', ['さん[ぜ]ん', 'さん[せ]ん']],
     ['number:3600', '36000', ['3600', '3600[0]']],
@@ -106,6 +107,7 @@ const cases: [string, string, string | undefined, Format?][] = [
   // Both end in よっか, and the voice says なな for this 7.
   ['day:14', '24', undefined],
   ['number:7', '1', undefined],
+  ['number:10', '1', undefined],
   ['number:3600', '17', undefined],
   ['day:20', '', undefined],
   ['example:seetaa', 'セーターあ', undefined],

@@ -114,6 +114,8 @@ function partCause(right: Part, yours: Part): Cause | undefined {
 
 /** The same digits, put in the wrong places. */
 function placeCause(right: number, yours: number): Cause | undefined {
+  // いち and じゅう are two words to learn, with no digit heard in both.
+  if (Math.max(right, yours) <= 10) return undefined
   const number = (value: number): Value => ({ kind: 'number', value })
   const [rest, yourRest] = [right % 100, yours % 100]
   if (right - rest === yours - yourRest && areMirrored(rest, yourRest)) {

@@ -8,7 +8,7 @@ import type { Difference, Piece, Row } from '../types'
 import { markedRow } from './markedRow'
 import { soundCause } from './soundCause'
 import { misreadCause, monthFirst, valueCause } from './valueCause'
-import { pairedParts, type Part, type PartPair } from './valueParts'
+import { pairedParts, partsOf, type Part, type PartPair } from './valueParts'
 
 function partRow({ right, yours }: PartPair): Row {
   if (right && yours) {
@@ -32,8 +32,14 @@ function partRow({ right, yours }: PartPair): Row {
 
 /** Two numbers, times or dates, part by part. */
 export function valueDifference(right: Value, yours: Value): Difference {
+  const [ours, theirs] = [right, yours].map(partsOf)
+  // 2 against 10 is one word against another, whatever their places.
+  const pairs =
+    ours.length === 1 && theirs.length === 1
+      ? [{ right: ours[0], yours: theirs[0] }]
+      : pairedParts(right, yours)
   return {
-    rows: pairedParts(right, yours).map(partRow),
+    rows: pairs.map(partRow),
     cause: valueCause(right, yours),
   }
 }
