@@ -15,6 +15,12 @@ test.each([
     },
     'hai, eki e wa ikimasu.',
   ],
+  [itemOf('vocab:men-no-katasa'), 'men no katasa wa dou shimasuka'],
+  [
+    { written: '右に曲がる', reading: 'みぎにまがる', speech: 'みぎに まがる' },
+    'migi ni magaru',
+  ],
+  [{ written: '蟹', reading: 'かに', speech: 'かに' }, 'kani'],
   [{ reading: 'いか', speech: 'いか？' }, 'ika'],
   [{ reading: 'なんですか？', speech: "な'んですか？" }, 'nan desuka?'],
 ])('romaji %#', (utterance, romaji) => {
