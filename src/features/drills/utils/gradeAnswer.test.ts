@@ -33,9 +33,10 @@ test.each(cases)('%s typed as "%s" is %s: %s', (id, typed, verdict) => {
 test.each([
   [
     'number:3000',
-    "sannzenn|SAN ZEN|san-zen|san'zen|さんぜｎ|3\u200b000|3000。|3 000|3、000|三〇〇〇|3ぜん|삼천|Three thousand.|3,000円ですね。|¥3000|「さんぜん」|さんせ\u3099ん|さんせ゛ん|ｻﾝｾﾞﾝ",
+    "sannzenn|SAN ZEN|san-zen|san'zen|さんぜｎ|3\u200b000|3000。|3 000|3、000|三〇〇〇|3ぜん|삼천|Three thousand.|3,000円ですね。|¥3000|3000엔|3000日圓|「さんぜん」|さんせ\u3099ん|さんせ゛ん|ｻﾝｾﾞﾝ",
     'sansen|3せん|-3000|30,00|3000.5|0x0bb8|30百|三千三千|千三|3000 3000|。',
   ],
+  ['hiragana:し', 'shi|si|ci', 'ki|chi'],
   ['number:300', 'sambyaku|sanbyaku|sannbyaku|三百', 'sanhyaku|sanpyaku|3.00'],
   [
     'number:1001',

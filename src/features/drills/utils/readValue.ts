@@ -48,7 +48,7 @@ const checked = (text: string, value: Value): ReturnType<Reader> =>
 
 const readNumber: Reader = (price) => {
   const text = price
-    .replace(/^¥|(円|えん|yen)$/g, '')
+    .replace(/^¥|(円|えん|yen|엔|日[圓元幣])$/g, '')
     .replace(/^(\d{1,2})[.,'、。](\d{3})$/, '$1$2')
   return checked(text, { kind: 'number', value: readSymbols(toSymbols(text)) })
 }

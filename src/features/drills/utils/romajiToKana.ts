@@ -33,6 +33,7 @@ function asKeystrokes(text: string, script: Script): string {
     .normalize('NFC')
     .replace(/tch/g, 'cch')
     .replace(/dzu/g, 'du')
+    .replace(/c(?=[ie])/g, 's')
     .replace(/m(?=['ー]?[bpm])/g, 'n')
     .replace(/xn|nn?['ー]|nn(?=n)|nn?(?![aiueoyn])/g, 'ん')
 }
