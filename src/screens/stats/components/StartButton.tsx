@@ -5,15 +5,19 @@ import { Button } from '@/components/Button'
 import { useSessionInput } from '@/features/practice/hooks/useSessionInput'
 import { startPractice } from '@/features/practice/startPractice'
 import { composeSession } from '@/features/practice/utils/composeSession'
+import { resumable } from '@/features/practice/utils/resumable'
+import { useProgress } from '@/features/progress/progressStore'
+import { useToday } from '@/utils/useToday'
 
 export function StartButton(): ReactElement {
   const { t } = useTranslation()
   const input = useSessionInput()
-  return (
-    <Button
-      icon={Play}
-      label={t('stats.start')}
-      onPress={() => void startPractice(composeSession(input).steps)}
-    />
-  )
+  const today = useToday()
+
+  function start(): void {
+    const open = resumable(useProgress.getState().openPractice, today)
+    void startPractice(composeSession(input).steps, open)
+  }
+
+  return <Button icon={Play} label={t('stats.start')} onPress={start} />
 }
