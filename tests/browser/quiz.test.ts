@@ -100,6 +100,21 @@ test('a double tap on Submit or Next acts once', async () => {
   expect(await position(page)).toBe('2 / 10')
 })
 
+test('a double tap on a tile does not start the quiz behind it', async () => {
+  const page = await openApp()
+  await button(page, 'Time').click()
+  await text(page, 'Answer by').waitFor()
+  const start = await button(page, 'Start').boundingBox()
+  await button(page, 'Back').click()
+
+  // The tile and Start share this spot.
+  await page.mouse.dblclick(start.x + 20, start.y + start.height / 2, {
+    delay: 50,
+  })
+  await choose(page, 'Weekday')
+  expect(await page.getByTestId('position').count()).toBe(0)
+})
+
 test('empty, overlong and ambiguous answers get a message and are not scored', async () => {
   const page = await openApp()
   await startDrill(page, 'Time', 'Month + day', 'Type')
