@@ -97,8 +97,8 @@ describe('Daily Challenge', () => {
     expect(east.asked.map(({ clips }) => clips)).toEqual(
       itemsOf(today).map(({ clips }) => clips)
     )
-    expect(east.next).toMatch(/Thu 2:00\sPM/)
-    expect(west.next).toMatch(/Wed 4:00\sPM/)
+    expect(east.next).toMatch(/Mar 11, 2:00\sPM/)
+    expect(west.next).toMatch(/Mar 10, 4:00\sPM/)
   })
 
   test('acceptance 6: a second go is an unscored replay', async () => {

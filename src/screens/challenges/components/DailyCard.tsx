@@ -64,7 +64,8 @@ export function DailyCard({ day, onStart }: DailyCardProps): ReactElement {
       <Label variant="note" tone="inkSoft">
         {t('daily.next', {
           time: formatDate(Date.parse(shiftDay(date, 1)), language, {
-            weekday: 'short',
+            month: 'short',
+            day: 'numeric',
             hour: 'numeric',
             minute: '2-digit',
           }),
