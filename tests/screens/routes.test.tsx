@@ -183,7 +183,7 @@ test.each(Object.keys(visits))(
 test('the drawer is clear of the insets', async () => {
   await openApp()
   await tap('Menu')
-  expect(screen.getByLabelText('Menu')).toHaveStyle({
+  expect(await screen.findByLabelText('Menu')).toHaveStyle({
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
   })
