@@ -6,6 +6,7 @@ import { SchemeContext } from '@/components/theme'
 import { useSettings } from '@/features/settings/settingsStore'
 import { LanguageContext, resolveLanguage } from '@/i18n/languages'
 import { Navigation } from '@/navigation/Navigation'
+import { RouteGuard } from '@/navigation/RouteGuard'
 import { dressSystem } from '@/services/appearance'
 import { AudioOutlet } from '@/services/audio'
 
@@ -31,7 +32,9 @@ export default function App(): ReactElement | null {
         <StatusBar
           barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
         />
-        <Navigation />
+        <RouteGuard>
+          <Navigation />
+        </RouteGuard>
         <AudioOutlet />
       </LanguageContext>
     </SchemeContext>

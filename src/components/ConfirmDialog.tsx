@@ -38,7 +38,7 @@ export function ConfirmDialog({
             {title}
           </Label>
           <Label tone="inkSoft">{message}</Label>
-          <TapGuard>
+          <TapGuard phase="open">
             <Button look="soft" label={t('common.cancel')} onPress={onCancel} />
             <Button look="danger" label={confirmLabel} onPress={onConfirm} />
           </TapGuard>

@@ -14,15 +14,15 @@ const DOUBLE_TAP_MS = 300
 export const SettledContext = createContext(true)
 
 type TapGuardProps = {
-  /** Taps are ignored for a moment after mounting, and whenever this changes. */
-  phase?: string
+  /** Taps are ignored for a moment whenever this takes a value, also the first. */
+  phase: string | undefined
   style?: StyleProp<ViewStyle>
   children: ReactNode
 }
 
 /** Keeps the second half of a double tap off whatever has just appeared under the thumb. */
 export function TapGuard({
-  phase = '',
+  phase,
   style,
   children,
 }: TapGuardProps): ReactElement {

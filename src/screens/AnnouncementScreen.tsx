@@ -77,9 +77,7 @@ export default function AnnouncementScreen({
         {isChecked ? (
           <CheckedBoard slots={sheet.slots} run={run} />
         ) : (
-          <TapGuard>
-            <OpenBoard sheet={sheet} board={board} drag={drag} onMove={move} />
-          </TapGuard>
+          <OpenBoard sheet={sheet} board={board} drag={drag} onMove={move} />
         )}
       </Screen>
       <View ref={frame} collapsable={false} style={styles.frame}>

@@ -13,7 +13,6 @@ import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
-import { TapGuard } from '@/components/TapGuard'
 import { LoadFailure } from '@/components/LoadFailure'
 import { useLoaded } from '@/utils/useLoaded'
 import { resultsRecord } from '@/features/challenges/records'
@@ -54,7 +53,7 @@ export default function CertificateScreen({
       title={t('certificate.title')}
       footer={
         result && (
-          <TapGuard>
+          <>
             {sharing === 'failed' && (
               <Notice message={t('certificate.shareFailed')} />
             )}
@@ -64,7 +63,7 @@ export default function CertificateScreen({
               disabled={sharing === 'busy'}
               onPress={share}
             />
-          </TapGuard>
+          </>
         )
       }
     >

@@ -8,7 +8,6 @@ import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Label } from '@/components/Label'
 import { Screen } from '@/components/Screen'
-import { TapGuard } from '@/components/TapGuard'
 import { useStanding } from '@/features/challenges/hooks/useStanding'
 import { MAX_REVIVES } from '@/features/challenges/records'
 import {
@@ -16,7 +15,7 @@ import {
   isReplay,
   rankOf,
 } from '@/features/challenges/utils/dailyRules'
-import { MissRow } from '@/features/correction/components/MissRow'
+import { RunMisses } from '@/features/correction/components/RunMisses'
 import { useRun } from '@/features/drills/runStore'
 import { summarise } from '@/features/drills/utils/runRules'
 import type { RouteProps } from '@/navigation/types'
@@ -32,18 +31,15 @@ export default function ChallengeResultScreen({
   if (!finished) return null
   const { run, find } = finished
   const { date } = run
-  const { score, total, skipped, misses } = summarise(asIfScored(run))
+  const summary = summarise(asIfScored(run))
+  const { score, total } = summary
   const dailyTitle = t(run.makeup ? 'daily.makeup' : 'daily.title')
 
   if (date && total === 0) {
     return (
       <Screen
         title={dailyTitle}
-        footer={
-          <TapGuard>
-            <Button label={t('common.ok')} onPress={navigation.goBack} />
-          </TapGuard>
-        }
+        footer={<Button label={t('common.ok')} onPress={navigation.goBack} />}
       >
         <EmptyState
           icon={VolumeX}
@@ -59,16 +55,14 @@ export default function ChallengeResultScreen({
     <Screen
       title={date ? dailyTitle : t('endless.title')}
       footer={
-        <TapGuard>
-          <Button
-            label={t(date ? 'certificate.open' : 'endless.scores')}
-            onPress={() =>
-              date
-                ? navigation.replace('Certificate', { date })
-                : navigation.popTo('EndlessScores')
-            }
-          />
-        </TapGuard>
+        <Button
+          label={t(date ? 'certificate.open' : 'endless.scores')}
+          onPress={() =>
+            date
+              ? navigation.replace('Certificate', { date })
+              : navigation.popTo('EndlessScores')
+          }
+        />
       }
     >
       {date ? (
@@ -99,20 +93,7 @@ export default function ChallengeResultScreen({
           {standing && <StandingFigures {...standing} />}
         </>
       )}
-      {skipped > 0 && (
-        <Label tone="inkSoft" center>
-          {t('results.skipped', { n: skipped })}
-        </Label>
-      )}
-      {misses.length > 0 && (
-        <Label role="heading" variant="section">
-          {t('results.misses')}
-        </Label>
-      )}
-      {misses.map(({ itemId, reply }) => {
-        const item = find(itemId)
-        return item && <MissRow key={itemId} item={item} reply={reply} />
-      })}
+      <RunMisses summary={summary} find={find} />
     </Screen>
   )
 }

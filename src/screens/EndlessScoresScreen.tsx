@@ -7,7 +7,6 @@ import { Card } from '@/components/Card'
 import { EmptyState } from '@/components/EmptyState'
 import { Label } from '@/components/Label'
 import { Screen } from '@/components/Screen'
-import { TapGuard } from '@/components/TapGuard'
 import { LoadFailure } from '@/components/LoadFailure'
 import { useStanding } from '@/features/challenges/hooks/useStanding'
 import { startEndless } from '@/features/challenges/startChallenge'
@@ -25,12 +24,10 @@ export default function EndlessScoresScreen(): ReactElement {
     <Screen
       title={t('endless.scores')}
       footer={
-        <TapGuard>
-          <Button
-            label={t('endless.start')}
-            onPress={() => void startEndless()}
-          />
-        </TapGuard>
+        <Button
+          label={t('endless.start')}
+          onPress={() => void startEndless()}
+        />
       }
     >
       {failed && <LoadFailure onRetry={reload} />}

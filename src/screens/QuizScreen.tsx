@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
+import { Meaning } from '@/components/Meaning'
 import { Screen } from '@/components/Screen'
 import { TapGuard } from '@/components/TapGuard'
 import { CorrectionCard } from '@/features/correction/components/CorrectionCard'
@@ -92,6 +93,7 @@ export default function QuizScreen({
           </>
         ) : (
           <>
+            {answer && item.scene && <Meaning bold of={item.scene.prompt} />}
             {answer ? (
               <CorrectionCard
                 live

@@ -5,7 +5,6 @@ import { Button } from '@/components/Button'
 import { Choices } from '@/components/Choices'
 import { Label } from '@/components/Label'
 import { Screen } from '@/components/Screen'
-import { TapGuard } from '@/components/TapGuard'
 import { startDrill } from '@/features/drills/startDrill'
 import { type Format, formats } from '@/features/drills/types'
 import { lazyScreens } from '@/navigation/lazyScreens'
@@ -26,12 +25,10 @@ export default function QuizSetupScreen({
     <Screen
       title={route.params.title}
       footer={
-        <TapGuard>
-          <Button
-            label={t('common.start')}
-            onPress={() => void startDrill(topic, format, count)}
-          />
-        </TapGuard>
+        <Button
+          label={t('common.start')}
+          onPress={() => void startDrill(topic, format, count)}
+        />
       }
     >
       <View style={styles.form}>

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Figures } from '@/components/Figures'
-import { Label } from '@/components/Label'
 import { Screen } from '@/components/Screen'
-import { TapGuard } from '@/components/TapGuard'
-import { MissRow } from '@/features/correction/components/MissRow'
+import { RunMisses } from '@/features/correction/components/RunMisses'
 import { useRun } from '@/features/drills/runStore'
 import { startReview } from '@/features/drills/startDrill'
 import { summarise } from '@/features/drills/utils/runRules'
@@ -25,7 +23,8 @@ export default function ResultsScreen(): ReactElement | null {
   const finished = useRun((state) => state.finished)
   if (!finished) return null
   const { run, find, report } = finished
-  const { score, total, skipped, misses, durationMs } = summarise(run)
+  const summary = summarise(run)
+  const { score, total, misses, durationMs } = summary
   const isPractice = run.mode === 'practice'
   const leadsWithReview = misses.length > 0 && !isPractice
 
@@ -33,7 +32,7 @@ export default function ResultsScreen(): ReactElement | null {
     <Screen
       title={t(isPractice ? 'practice.title' : 'results.title')}
       footer={
-        <TapGuard>
+        <>
           {misses.length > 0 && (
             <Button
               look={leadsWithReview ? 'primary' : 'soft'}
@@ -46,7 +45,7 @@ export default function ResultsScreen(): ReactElement | null {
             label={t('common.home')}
             onPress={goHome}
           />
-        </TapGuard>
+        </>
       }
     >
       <Figures
@@ -59,19 +58,8 @@ export default function ResultsScreen(): ReactElement | null {
           { label: t('practice.time'), value: minutesAndSeconds(durationMs) },
         ]}
       />
-      {skipped > 0 && (
-        <Label tone="inkSoft">{t('results.skipped', { n: skipped })}</Label>
-      )}
       {isPractice && <StreakCard before={report?.streakBefore} />}
-      {misses.length > 0 && (
-        <Label role="heading" variant="section">
-          {t('results.misses')}
-        </Label>
-      )}
-      {misses.map(({ itemId, reply }) => {
-        const item = find(itemId)
-        return item && <MissRow key={itemId} item={item} reply={reply} />
-      })}
+      <RunMisses summary={summary} find={find} />
       {isPractice ? (
         <PracticeSummary run={run} find={find} report={report} />
       ) : (

@@ -90,3 +90,11 @@ test('two tabs keep each other’s answers', async () => {
   await openFromMenu(first, 'Review')
   for (const { written } of [number, date]) await text(first, written).waitFor()
 })
+
+test('a double tap that changes the screen presses nothing on the new one', async () => {
+  const page = await openApp()
+  await openFromMenu(page, 'Settings')
+  await button(page, 'Back').dblclick({ delay: 40 })
+  await button(page, 'Start').click({ trial: true })
+  expect(await page.getByRole('dialog').count()).toBe(0)
+})

@@ -43,6 +43,18 @@ function byTier(ids: string[], level: Level): CatalogueTier[] {
   )
 }
 
+/** As many tiers as sets, taking from each in turn: a set lists its most useful words first. */
+function mixed(sets: Item[][], level: Level): CatalogueTier[] {
+  const items = sets
+    .flatMap((set) => set.map((item, rank) => ({ item, rank })))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item)
+  const size = Math.ceil(items.length / sets.length)
+  return sets.map((_, n) =>
+    tierOf(items.slice(n * size, (n + 1) * size), level)
+  )
+}
+
 /** The content items, in teaching order. */
 export function buildCatalogue(): CatalogueTier[] {
   const examples = [...allKana, ...allKana.map((kana) => toKatakana(kana))]
@@ -59,7 +71,8 @@ export function buildCatalogue(): CatalogueTier[] {
   )
   return [
     ...byTier(examples, 1),
-    ...sets.map((items, n) => tierOf(items, n < EVERYDAY_SETS ? 1 : 2)),
+    ...mixed(sets.slice(0, EVERYDAY_SETS), 1),
+    ...mixed(sets.slice(EVERYDAY_SETS), 2),
     ...byTier(questions, 2),
     ...byTier(slots, 2),
   ]

@@ -2,7 +2,8 @@ import type { ComponentType } from 'react'
 import { create } from 'zustand'
 import type { RunReport } from '@/features/progress/types'
 import type { Transaction } from '@/services/storage'
-import type { Item, Run, Step } from './types'
+import type { Run, Step } from './types'
+import type { ItemFinder } from './utils/loadItemFinder'
 
 /** What sets a mode apart from a plain drill: its rules for scoring and ending. */
 export interface Mode {
@@ -26,7 +27,7 @@ export interface Mode {
 
 export interface LoadedRun {
   run: Run
-  find: (id: string) => Item | undefined
+  find: ItemFinder
 }
 
 export interface ActiveRun extends LoadedRun {

@@ -1,4 +1,4 @@
 export { AudioOutlet } from './AudioOutlet'
 export { play, prepare, stop } from './playback'
-export type { Effect, Outcome, PlayOptions, Sound } from './types'
+export type { Effect, Sound } from './types'
 export { usePlayback, usePlaybackControls } from './usePlayback'

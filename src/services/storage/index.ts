@@ -7,11 +7,5 @@ export {
 } from './database'
 export type { Transaction } from './draft'
 export { mirrorRecord, watchRecords } from './mirrors'
-export {
-  defineEntries,
-  defineFamily,
-  defineRecord,
-  defineTable,
-  type StoredRecord,
-} from './records'
-export { type StorageProblem, useStorageStatus } from './status'
+export type { StoredRecord } from './records'
+export { useStorageStatus } from './status'

@@ -10,7 +10,7 @@ const ROUND_LENGTH = 5
 /** The tier of each round. All later rounds are of the top tier. */
 const roundTiers = [1, 2, 2, 3, 3] as const
 
-export function tierAt(index: number): Item['tier'] {
+function tierAt(index: number): Item['tier'] {
   return roundTiers[Math.floor(index / ROUND_LENGTH)] ?? 4
 }
 

@@ -52,7 +52,7 @@ export function MissRow({ item, reply, note }: MissRowProps): ReactElement {
           <Label variant="note" tone="wrong" numberOfLines={2}>
             {given === ''
               ? t('correction.notAnswered')
-              : `${t('correction.answered')} ${given}`}
+              : t('correction.answered', { given })}
           </Label>
           {note !== undefined && (
             <Label variant="note" tone="right">

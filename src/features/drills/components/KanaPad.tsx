@@ -24,9 +24,8 @@ const rows = [
 ]
 
 const marks: [PadMark, string][] = [
-  ['voiced', '○゛'],
-  ['halfVoiced', '○゜'],
-  ['small', '小'],
+  ['voiced', '゛'],
+  ['halfVoiced', '゜'],
 ]
 
 type KanaPadProps = {
@@ -99,8 +98,15 @@ export function KanaPad({ script, onEdit }: KanaPadProps): ReactElement {
       </View>
       <View style={styles.keys}>
         {marks.map(([mark, face]) =>
-          key(t(`quiz.pad.${mark}`), (text) => toggleMark(text, mark), face)
+          key(
+            t(`quiz.pad.${mark}`),
+            (text) => toggleMark(text, mark),
+            <Label language="ja" variant="answer" style={styles.mark}>
+              {face}
+            </Label>
+          )
         )}
+        {key(t('quiz.pad.small'), (text) => toggleMark(text, 'small'), '小')}
         {key(t('quiz.pad.long'), (text) => `${text}ー`, 'ー')}
         {key(
           t('quiz.pad.erase'),
@@ -128,6 +134,8 @@ const useStyles = themed((palette) =>
       justifyContent: 'center',
       borderRadius: 10,
     },
+    // These marks are drawn in the top left quarter of their square.
+    mark: { left: 6, top: 10 },
     tab: { width: '20%' },
     typing: { flex: 1, borderWidth: 1, borderColor: palette.line },
     pressed: { backgroundColor: palette.accentWashPressed },

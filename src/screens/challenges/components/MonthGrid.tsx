@@ -63,12 +63,13 @@ export function MonthGrid({
       <Pressable
         key={key}
         role="button"
-        aria-label={name}
         disabled={!fill}
         onPress={() => onOpen(day)}
         style={({ pressed }) => [styles.column, pressed && styles.pressed]}
       >
         <View
+          role="img"
+          aria-label={name}
           style={[
             styles.day,
             fill && { backgroundColor: palette[fill] },

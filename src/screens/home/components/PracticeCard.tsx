@@ -36,7 +36,7 @@ export function PracticeCard(): ReactElement {
     today
   )
   const lastDay = useProgress((progress) => progress.lastPracticeDay)
-  const isDone = !open && lastDay === today
+  const isDone = lastDay === today
 
   useEffect(() => {
     void loadPractice().then(({ preparePractice }) =>

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Label } from '@/components/Label'
+import type { ItemFinder } from '@/features/drills/utils/loadItemFinder'
+import type { RunSummary } from '@/features/drills/utils/runRules'
+import { MissRow } from './MissRow'
+
+type RunMissesProps = { summary: RunSummary; find: ItemFinder }
+
+/** What a finished run skipped and missed. */
+export function RunMisses({
+  summary: { skipped, misses },
+  find,
+}: RunMissesProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      {skipped > 0 && (
+        <Label tone="inkSoft">{t('results.skipped', { n: skipped })}</Label>
+      )}
+      {misses.length > 0 && (
+        <Label role="heading" variant="section">
+          {t('results.misses')}
+        </Label>
+      )}
+      {misses.map(({ itemId, reply }) => {
+        const item = find(itemId)
+        return item && <MissRow key={itemId} item={item} reply={reply} />
+      })}
+    </>
+  )
+}
