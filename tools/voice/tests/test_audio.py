@@ -23,6 +23,14 @@ def test_mastering_evens_out_loudness_and_lead_in(peak, silence):
     assert audio.loudness(wave) == pytest.approx(audio.LOUDNESS, abs=0.7)
 
 
+def test_a_spike_neither_clips_nor_leaves_the_take_quiet():
+    take = hum(peak=0.1)
+    take[16_000:16_004] = 0.9
+    wave = sample("spiky", take).wave
+    assert np.abs(wave).max() < 1
+    assert audio.loudness(wave) == pytest.approx(audio.LOUDNESS, abs=0.7)
+
+
 def test_room_noise_and_a_distant_click_are_trimmed():
     take = hum(silence=1)
     take += np.random.default_rng(0).normal(0, 0.002, len(take)).astype("f4")

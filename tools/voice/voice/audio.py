@@ -9,6 +9,7 @@ from pathlib import Path
 import numpy as np
 import soundfile
 from numpy.typing import NDArray
+from scipy.ndimage import maximum_filter1d, uniform_filter1d
 from scipy.signal import butter, resample_poly, sosfilt
 
 Wave = NDArray[np.float32]
@@ -100,11 +101,18 @@ def trim(wave: Wave) -> Wave:
     return speech
 
 
+def _limit(wave: Wave) -> Wave:
+    """Turns the level down smoothly around any peak above the ceiling."""
+    peaks = maximum_filter1d(np.maximum(np.abs(wave), _CEILING), 2 * _MARGIN + 1)
+    return np.asarray(wave * uniform_filter1d(_CEILING / peaks, 2 * _MARGIN + 1))
+
+
 def master(take: Wave, tail: float) -> bytes:
     """A clip at the set's loudness and lead-in, with `tail` seconds of silence."""
     speech = trim(sosfilt(_RUMBLE, take).astype(np.float32))
-    gain = 10 ** ((LOUDNESS - loudness(speech)) / 20)
-    speech *= min(gain, _CEILING / float(np.abs(speech).max()))
+    # Limiting takes a little loudness away, which the next pass puts back.
+    for _ in range(3):
+        speech = _limit(speech * 10 ** ((LOUDNESS - loudness(speech)) / 20))
     lead = round(_LEAD_IN * RATE) - _CODEC_DELAY - _MARGIN
     padded = np.pad(speech, (lead, round(tail * RATE)))
     command = [*_FFMPEG, *_RAW, "-i", "-", "-c:a", "libmp3lame", "-b:a", "48k"]

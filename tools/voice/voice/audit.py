@@ -10,7 +10,6 @@ from .speech import morae, sounds
 from .store import Store
 
 _TRANSCRIBED_VALUES = 200
-_WORD_GROUPS = ("kana", "example", "vocab")
 
 Results = dict[str, Result]
 
@@ -29,9 +28,7 @@ def audit(
     theirs: Results = {}
     if humans:
         ours, theirs = _beside_humans(humans)
-    ours |= _words(
-        [each for line, each in samples.items() if line.group in _WORD_GROUPS]
-    )
+    ours |= _words([each for line, each in samples.items() if line.is_word])
     ours |= _values(values, {each.name: each for each in samples.values()})
     ours |= _sentences(
         [each for line, each in samples.items() if not line.in_one_voice]
@@ -55,18 +52,22 @@ def audit(
     return "\n".join(rows)
 
 
-def _words(words: list[Sample]) -> Results:
-    faults = list(workers.each(hearing.word_faults, words, "Words"))
-    results = {}
-    for name, lone in (("Lone kana", True), ("Words", False)):
-        own = [
-            fault
-            for word, fault in zip(words, faults, strict=True)
-            if (len(morae(word.speech)) == 1) == lone
-        ]
-        results[f"{name} told from their neighbours"] = tally(each[1] for each in own)
-        results[f"{name} heard as themselves"] = tally(each[0] for each in own)
-    return results
+def _words(samples: list[Sample]) -> Results:
+    kana: list[tuple[Sample, list[str]]] = [
+        (each, []) for each in samples if len(morae(each.speech)) == 1
+    ]
+    longer = [each for each in samples if len(morae(each.speech)) > 1]
+    spoken = {sounds(each.speech) for each in longer}
+    words = [(each, hearing.neighbours(each.speech, spoken)) for each in longer]
+    of_kana = list(workers.each(hearing.word_faults, kana, "Kana"))
+    of_words = list(workers.each(hearing.word_faults, words, "Words"))
+    return {
+        "Lone kana heard as themselves": tally(each[0] for each in of_kana),
+        "Lone kana told from their neighbours": tally(each[1] for each in of_kana),
+        "Words heard as themselves": tally(each[0] for each in of_words),
+        "Words told from the nearest words": tally(each[2] for each in of_words),
+        "Words told from texts one sound away": tally(each[1] for each in of_words),
+    }
 
 
 def _values(values: list[Value], samples: dict[str, Sample]) -> Results:

@@ -8,6 +8,7 @@ from rapidfuzz.distance import Levenshtein
 
 from . import whisper
 from .measures import Sample
+from .rivals import rivals
 from .speech import morae, sounds
 
 REPORTER = "small"
@@ -16,6 +17,13 @@ REPORTER = "small"
 def _pronounced(text: str) -> str:
     plain = re.sub(r"(?<=\d)[, ]+(?=\d{3})", "", unicodedata.normalize("NFKC", text))
     return sounds(pyopenjtalk.g2p(plain, kana=True)) if plain.strip() else ""
+
+
+def neighbours(speech: str, among: set[str]) -> list[str]:
+    """The three other words of a set that differ from this one in the fewest kana."""
+    own = sounds(speech)
+    others = sorted(among - {own})
+    return sorted(others, key=lambda other: Levenshtein.distance(own, other))[:3]
 
 
 def _transcribe(sample: Sample) -> tuple[str, int]:
@@ -35,21 +43,30 @@ def misheard(sample: Sample) -> str:
     return f"{sample.name} as {text[:20]}"
 
 
-def mistaken(sample: Sample) -> str:
-    own, rival, text = whisper.listener(REPORTER).contest(sample.clip, sample.speech)
-    return "" if own > rival else f"{sample.name} as {text}"
+def _mistaken(sample: Sample, others: list[str]) -> str:
+    listener = whisper.listener(REPORTER)
+    winner = max(
+        [*others, sample.speech], key=lambda text: listener.fit(sample.clip, text)
+    )
+    return "" if winner == sample.speech else f"{sample.name} as {winner}"
 
 
-def word_faults(sample: Sample) -> tuple[str, str]:
-    return misheard(sample), mistaken(sample)
+def word_faults(job: tuple[Sample, list[str]]) -> tuple[str, str, str]:
+    """Misheard; beaten by a text one sound away; beaten by a neighbour."""
+    sample, neighbours = job
+    return (
+        misheard(sample),
+        _mistaken(sample, rivals(sample.speech)),
+        _mistaken(sample, neighbours),
+    )
 
 
 def value_faults(job: tuple[Sample, list[str]]) -> tuple[str, str]:
     """Whether a number, time or date is misheard, and whether a rival beats it."""
-    sample, rivals = job
+    sample, others = job
     text, errors = _transcribe(sample)
     winner = max(
-        [*rivals, sample.written],
+        [*others, sample.written],
         key=lambda each: whisper.listener(REPORTER).score(
             sample.clip, each.replace(",", ""), in_kana=False
         ),

@@ -21,6 +21,11 @@ class Line:
         return self.id.split("-")[0]
 
     @property
+    def is_word(self) -> bool:
+        """A kana, its example or a word of the vocabulary."""
+        return self.group in ("kana", "example", "vocab")
+
+    @property
     def goes_on(self) -> bool:
         """A second clip always follows this one, as part of the same utterance."""
         return self.id.endswith("-on")

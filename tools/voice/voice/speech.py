@@ -64,3 +64,12 @@ def hiragana(text: str) -> str:
 
 def katakana(text: str) -> str:
     return text.translate({to: code for code, to in _TO_HIRAGANA.items()})
+
+
+def spellings(speech: str) -> set[str]:
+    """In katakana, with long vowels as in a loanword and as in a native word."""
+    native = ""
+    for mora in morae(sounds(speech)):
+        held = vowel(native) if mora == "ー" and native else mora
+        native += {"お": "う", "え": "い"}.get(held, held) if mora == "ー" else mora
+    return {katakana(sounds(speech)), katakana(native)}

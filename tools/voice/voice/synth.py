@@ -38,7 +38,10 @@ class Take:
     """What may differ between two takes of a line."""
 
     onset: str = " "
-    """The symbol before the line, whose frames hold the first consonant."""
+    """The symbol before the line, whose frames hold the first consonant.
+
+    Empty doubles the line's own first symbol.
+    """
     hold: int = 3
     """How many frames that is."""
     ending: str = ", "
@@ -80,7 +83,7 @@ def _breath(
     voice = _voice(speaker.voice)
     ending = " " if hisses else take.ending
     own, prosody_features, sound_features = voice.read(
-        f"${take.onset}{''.join(spelt)}{ending}{_CARRIER}"
+        f"${take.onset or spelt[0][0]}{''.join(spelt)}{ending}{_CARRIER}"
     )
 
     bounds = list(accumulate(map(len, spelt), initial=2))

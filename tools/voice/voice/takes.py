@@ -1,6 +1,7 @@
 """The synthetic speakers, and the choice between takes of a line."""
 
 from . import audio, kokoro, pitch, whisper
+from .rivals import rivals
 from .script import Line
 from .speech import morae, parse
 from .synth import Speaker, Take, speak
@@ -15,18 +16,26 @@ PICKER = "base"
 _BEATS = {"careful": 0.15, "easy": 0.14, "natural": 0.12}
 _WORD_TAKES = [
     Take(),
-    Take(ending="ʔ", hold=4, stretch=1.05),
-    Take(hold=2, stretch=1.1, seed=1),
-    Take(ending="ʔ", hold=1, seed=2),
+    Take(hold=4, stretch=1.12, seed=1),
+    Take(ending="ʔ", hold=2, stretch=1.1),
+    Take(hold=1, stretch=1.05, seed=2),
 ]
 _MORA_TAKES = [
     Take(ending="ʔ", hold=4, stretch=1.3),
-    Take(ending="ʔ", hold=1, stretch=1.25),
     Take(hold=2, stretch=1.15),
-    Take(ending="ʔ", hold=3, stretch=1.15, seed=1),
+    Take(ending="ʔ", hold=1, stretch=1.25),
+    Take(hold=3, stretch=1.3, seed=1),
+    Take(ending="ʔ", hold=2, stretch=1.4, seed=2),
+    Take(ending="ʔ", hold=3, stretch=1.15, seed=3),
+    Take(onset="ʔ", hold=2, stretch=1.15, seed=4),
+    Take(hold=1, stretch=1.0, seed=5),
+    Take(onset="", ending="ʔ", hold=2, stretch=1.25),
+    Take(ending="ʔ", hold=2, stretch=1.25),
+    Take(onset="", hold=3, stretch=1.15, seed=6),
 ]
-_CLEAR_LEAD = 1.0
-"""How far a word must beat its rivals, in log probability, to need no retake."""
+# Log probabilities: the lead over its rivals, and the score, that need no retake.
+_CLEAR_LEAD = 1.5
+_CLEAR_MORA = -1.5
 
 
 def prepare() -> None:
@@ -46,17 +55,23 @@ def record(line: Line, take: Take) -> bytes:
 
 
 def best(line: Line) -> bytes:
-    """A sentence's first take, a word's first clear one, or a kana's clearest."""
-    if not line.in_one_voice:
+    """The first clear take of a kana or word, or else its clearest.
+
+    A longer text, or the first half of one, has context to carry it, and gets
+    its first take.
+    """
+    count = len(morae(line.speech))
+    if not line.in_one_voice or line.goes_on or count > (6 if line.is_word else 4):
         return record(line, Take())
     word, *more = parse(line.speech)
+    listener = whisper.listener(PICKER)
     judged = []
     for take in candidates(line):
         clip = record(line, take)
         accented = bool(more) or pitch.has_accent(audio.decode(clip), word)
-        own, rival, _ = whisper.listener(PICKER).contest(clip, line.speech)
-        lead = own - rival
-        if accented and lead > _CLEAR_LEAD and len(morae(line.speech)) > 1:
+        own = listener.fit(clip, line.speech)
+        lead = own - max(listener.fit(clip, rival) for rival in rivals(line.speech))
+        if accented and lead > _CLEAR_LEAD and (count > 1 or own > _CLEAR_MORA):
             return clip
         judged.append((accented, min(lead, 3) + own / 2, clip))
     return max(judged)[-1]

@@ -16,8 +16,7 @@ from tokenizers import Tokenizer
 
 from . import audio
 from .paths import CACHE
-from .rivals import rivals
-from .speech import katakana, sounds
+from .speech import spellings
 
 T = TypeVar("T")
 
@@ -76,14 +75,9 @@ class Whisper:
 
         return self._remember(clip, ["score", text, in_kana], run)
 
-    def contest(self, clip: bytes, speech: str) -> tuple[float, float, str]:
-        """The score of the right kana, then the score and kana of their best rival."""
-        own = self.score(clip, katakana(sounds(speech)), in_kana=True)
-        scored = [
-            (self.score(clip, katakana(text), in_kana=True), text)
-            for text in rivals(speech)
-        ]
-        return own, *max(scored)
+    def fit(self, clip: bytes, speech: str) -> float:
+        """The score of these sounds, under their likeliest kana spelling."""
+        return max(self.score(clip, text, in_kana=True) for text in spellings(speech))
 
     def _remember(self, clip: bytes, question: object, run: Callable[[], T]) -> T:
         key = hashlib.sha256(clip + json.dumps(question).encode()).hexdigest()
