@@ -126,14 +126,13 @@ describe('resources', () => {
     expect(locale.map((entry) => entry['android:name'])).toEqual(LANGUAGES)
   })
 
-  it('share’s file provider serves both cache folders and nothing else', () => {
+  it('share’s file provider serves the cache folder and nothing else', () => {
     const { provider } = readXml(
       'node_modules/react-native-share/android/src/main/AndroidManifest.xml'
     ).manifest.application
     const resource = provider['meta-data']['android:resource'].slice(1)
     expect(Object.keys(readXml(`${MAIN}/res/${resource}.xml`).paths)).toEqual([
       'cache-path',
-      'external-cache-path',
     ])
   })
 })

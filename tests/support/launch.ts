@@ -18,6 +18,7 @@ export async function loadApp(device: MemoryStorage) {
   return {
     device,
     ...storage,
+    ...(await import('@/services/storage/records')),
     ...(await import('@/features/settings/settingsStore')),
     ...(await import('@/features/progress/progressStore')),
     ...(await import('@/features/progress/misses')),

@@ -21,9 +21,7 @@ export function Gloss({
   const showRomaji = useSettings((settings) => settings.showRomaji)
   const meaning = of.meanings[useMeaningLanguage()]
   const romaji = romajiOf(of)
-  const repeats = [of.written, of.reading, showRomaji && romaji].includes(
-    meaning
-  )
+  const repeats = [of.written, of.reading, romaji].includes(meaning)
   return (
     <>
       {of.reading !== of.written && (
