@@ -32,6 +32,9 @@ const japaneseRuns: Record<Exclude<Language, 'ja'>, RegExp> = {
   zh_Hant: /([\u3041-\u30ff]+)/,
 }
 
+/** Browsers would otherwise break a line inside a Korean word, or a quoted Japanese one. */
+const wholeWords = Platform.select<object>({ web: { wordBreak: 'keep-all' } })
+
 function languageProps(language: Language): TextProps {
   const prop = Platform.OS === 'web' ? 'lang' : 'accessibilityLanguage'
   return { [prop]: languageTags[language] }
@@ -60,7 +63,11 @@ export function Label({
         index % 2 === 0 ? (
           run
         ) : (
-          <Text key={index} style={japaneseFont} {...languageProps('ja')}>
+          <Text
+            key={index}
+            style={[japaneseFont, wholeWords]}
+            {...languageProps('ja')}
+          >
             {run}
           </Text>
         )
@@ -71,12 +78,14 @@ export function Label({
   return (
     <Text
       maxFontSizeMultiplier={growthLimits[variant]}
+      lineBreakStrategyIOS={shownIn === 'ko' ? 'hangul-word' : undefined}
       {...languageProps(shownIn)}
       {...props}
       style={[
         sizes[variant],
         fonts.base,
         shownIn === 'ja' ? japaneseFont : bold && fonts.bold,
+        shownIn === 'ko' && wholeWords,
         center && fonts.center,
         { color: palette[tone] },
         style,

@@ -106,7 +106,7 @@ test('a double tap on a tile does not start the quiz behind it', async () => {
   await text(page, 'Answer by').waitFor()
   const start = await button(page, 'Start').boundingBox()
   await button(page, 'Back').click()
-  await button(page, 'Time').click({ trial: true })
+  await button(page, 'Menu').click({ trial: true })
 
   // The tile and Start share this spot.
   await page.mouse.dblclick(start.x + 20, start.y + start.height / 2, {

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native/pure'
+import { render, screen } from '@testing-library/react-native/pure'
 import { Platform } from 'react-native'
 import { trigger } from 'react-native-haptic-feedback'
 import { expect, test } from 'vitest'
 import {
+  showSafeArea,
   emit,
   listen,
   openApp,
@@ -74,3 +75,18 @@ onAndroid('the back button leaves a quiz, keeping its answers', async () => {
   await tap('Menu', 'Stats')
   await see('1 of 1 right')
 })
+
+onAndroid(
+  'a quiz can start again after the system has destroyed the activity',
+  async () => {
+    await startTypedNumbers()
+    await listen()
+    const { default: App } = await import('../../App')
+    screen.unmount()
+    render(<App />)
+    await showSafeArea()
+    expect(playing()).toEqual([])
+    await tap('Start')
+    await see('Got it')
+  }
+)

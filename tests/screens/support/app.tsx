@@ -87,7 +87,11 @@ export async function openApp({
   vi.resetModules()
   const { default: App } = await import('../../../App')
   render(<App />)
+  await showSafeArea()
+}
 
+/** Reports the insets, as the native side does before anything is drawn, and waits for Home. */
+export async function showSafeArea(): Promise<void> {
   const provider = await waitFor(() =>
     screen.UNSAFE_getByType('RNCSafeAreaProvider')
   )

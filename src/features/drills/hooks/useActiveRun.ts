@@ -16,8 +16,15 @@ export function useActiveRun(): ActiveRun | undefined {
   if (isCurrent && active !== shown) setShown(active)
 
   useEffect(() => {
-    if (runId)
-      return navigation.addListener('beforeRemove', () => leaveRun(runId))
+    if (!runId) return
+    const stopListening = navigation.addListener('beforeRemove', () =>
+      leaveRun(runId)
+    )
+    // Android can also destroy every screen while the app lives on.
+    return () => {
+      stopListening()
+      leaveRun(runId)
+    }
   }, [navigation, runId])
 
   return isCurrent ? active : shown

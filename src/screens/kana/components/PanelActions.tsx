@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
-import Snail from 'lucide-react-native/icons/snail'
+import Turtle from 'lucide-react-native/icons/turtle'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -34,7 +34,7 @@ const actions: Action[] = [
     icon: AudioLines,
     beatsOf: (kana, script) => [wordBeat(kana, script)],
   },
-  { kind: 'slow', icon: Snail, beatsOf: soundThenWord },
+  { kind: 'slow', icon: Turtle, beatsOf: soundThenWord },
   {
     kind: 'compare',
     icon: ArrowLeftRight,
