@@ -16,6 +16,8 @@ from .speech import Phrase, parse
 # The model mumbles the end of its input, so it reads on (…という言葉を聞いてください)
 # and only the frames of the line itself are decoded.
 _CARRIER = "to iɯ kotoba o kʲiːte kɯdasai.$"
+# A last ー or ん fades before its time, unless the model expects more of it.
+_HELD_ENDINGS = {"ー": "ː, ", "ん": "ɴno "}
 _VOICELESS = "kstphɕçɸʨʦ"
 # A sound starts this many seconds before the frames of its symbol.
 _EARLY = 0.055
@@ -82,6 +84,8 @@ def _breath(
     hisses = morae[-2:] in (["で", "す"], ["ま", "す"])
     voice = _voice(speaker.voice)
     ending = " " if hisses else take.ending
+    if len(morae) > 1:
+        ending = _HELD_ENDINGS.get(morae[-1], ending)
     own, prosody_features, sound_features = voice.read(
         f"${take.onset or spelt[0][0]}{''.join(spelt)}{ending}{_CARRIER}"
     )
@@ -95,8 +99,8 @@ def _breath(
         wanted[start : start + len(share)] = share / share.sum() * length / FRAME
     if hisses:
         wanted[bounds[-2] - 1 : bounds[-1]] += [1, 1, -1]
-    elif len(morae) > 1 and len(spelt[-1]) == 1:
-        # A last ー, ん or vowel fades early, which would shorten its syllable.
+    elif len(morae) > 1 and morae[-1] in "あいうえお":
+        # A last bare vowel fades early too, which would shorten its syllable.
         wanted[bounds[-2] - 1] += 2.5
     starts = np.cumsum([0.5, *np.maximum(wanted, 1)]).astype(int)
     frames = np.diff(starts)
