@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x'
 import {
   type ReactElement,
   useEffect,
@@ -6,12 +5,11 @@ import {
   useReducer,
   useRef,
 } from 'react'
-import { useTranslation } from 'react-i18next'
 import { type ScrollView, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { Button } from '@/components/Button'
 import { Screen } from '@/components/Screen'
 import { TapGuard } from '@/components/TapGuard'
+import { LeaveButton } from '@/features/drills/components/LeaveButton'
 import { QuestionPlayer } from '@/features/drills/components/QuestionPlayer'
 import { useActiveRun } from '@/features/drills/hooks/useActiveRun'
 import { summarise } from '@/features/drills/utils/runRules'
@@ -20,16 +18,12 @@ import { useChipDrag } from '@/features/station/hooks/useChipDrag'
 import { boardAfter, emptyBoard } from '@/features/station/utils/board'
 import { sheetOf } from '@/features/station/utils/sheet'
 import { useUiLanguage } from '@/i18n/languages'
-import type { RouteProps } from '@/navigation/types'
 import { BoardActions } from './announcement/components/BoardActions'
 import { CheckedBoard } from './announcement/components/CheckedBoard'
 import { LiftedChip } from './announcement/components/LiftedChip'
 import { OpenBoard } from './announcement/components/OpenBoard'
 
-export default function AnnouncementScreen({
-  navigation,
-}: RouteProps<'Announcement'>): ReactElement | null {
-  const { t } = useTranslation()
+export default function AnnouncementScreen(): ReactElement | null {
   const language = useUiLanguage()
   const { run, find } = useActiveRun() ?? {}
   const steps = run?.steps
@@ -58,15 +52,7 @@ export default function AnnouncementScreen({
       <Screen
         scrollRef={scroller}
         title={sheet.title[language]}
-        leading={
-          <Button
-            iconOnly
-            look="plain"
-            icon={X}
-            label={t('quiz.leave')}
-            onPress={navigation.goBack}
-          />
-        }
+        leading={<LeaveButton />}
         footer={
           <TapGuard phase={String(isChecked)}>
             <BoardActions placed={board.placed} isChecked={isChecked} />

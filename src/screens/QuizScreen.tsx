@@ -1,8 +1,6 @@
-import X from 'lucide-react-native/icons/x'
 import { type ReactElement, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type ScrollView, StyleSheet, View } from 'react-native'
-import { Button } from '@/components/Button'
 import { Meaning } from '@/components/Meaning'
 import { Screen } from '@/components/Screen'
 import { TapGuard } from '@/components/TapGuard'
@@ -12,22 +10,20 @@ import {
   type AnswerFieldHandle,
 } from '@/features/drills/components/AnswerField'
 import { OptionList } from '@/features/drills/components/OptionList'
+import { LeaveButton } from '@/features/drills/components/LeaveButton'
 import { QuestionPlayer } from '@/features/drills/components/QuestionPlayer'
 import { submit } from '@/features/drills/engine'
 import { useActiveRun } from '@/features/drills/hooks/useActiveRun'
 import { useRun } from '@/features/drills/runStore'
 import type { Answer } from '@/features/drills/types'
 import { buildQuestion } from '@/features/drills/utils/buildQuestion'
-import type { RouteProps } from '@/navigation/types'
 import { Lesson } from './quiz/components/Lesson'
 import { Prompt } from './quiz/components/Prompt'
 import { QuizActions } from './quiz/components/QuizActions'
 import { Retype } from './quiz/components/Retype'
 import { RunProgress } from './quiz/components/RunProgress'
 
-export default function QuizScreen({
-  navigation,
-}: RouteProps<'Quiz'>): ReactElement | null {
+export default function QuizScreen(): ReactElement | null {
   const { t } = useTranslation()
   const active = useActiveRun()
   const soundFailed = useRun((state) => state.sound === 'failed')
@@ -58,15 +54,7 @@ export default function QuizScreen({
   return (
     <Screen
       scrollRef={scroller}
-      leading={
-        <Button
-          iconOnly
-          look="plain"
-          icon={X}
-          label={t('quiz.leave')}
-          onPress={navigation.goBack}
-        />
-      }
+      leading={<LeaveButton />}
       title={
         mode.Status ? (
           <mode.Status run={run} />

@@ -11,7 +11,8 @@ import {
 const count = z.int().check(z.gte(0))
 const daySchema = z.iso.date()
 
-export const runSchema: z.ZodMiniType<Run> = z.object({
+/** What a session keeps of its run. */
+const runFields = {
   id: z.string(),
   mode: z.enum(modeNames),
   category: z.enum([...categories, 'mixed']),
@@ -19,6 +20,10 @@ export const runSchema: z.ZodMiniType<Run> = z.object({
   format: z.enum([...formats, 'mixed']),
   speed: z.number(),
   startedAt: z.number(),
+}
+
+export const runSchema: z.ZodMiniType<Run> = z.object({
+  ...runFields,
   steps: z.array(
     z.object({
       itemId: z.string(),
@@ -42,13 +47,7 @@ export const runSchema: z.ZodMiniType<Run> = z.object({
 })
 
 export const sessionSchema = z.object({
-  id: z.string(),
-  mode: z.enum(modeNames),
-  category: z.enum([...categories, 'mixed']),
-  tier: z.number(),
-  format: z.enum([...formats, 'mixed']),
-  speed: z.number(),
-  startedAt: z.number(),
+  ...runFields,
   score: count,
   total: count,
   /** How many of the run's steps have been saved. */
